@@ -1,8 +1,10 @@
+import { buildSpectralLines } from './buildSpectralLines';
 import { buildTranslations } from './buildTranslations';
 
 /** Reads and validates every table in data/, and returns the dataset's sections. */
 export function assembleDataset() {
   return {
+    spectralLines: buildSpectralLines(),
     translations: buildTranslations(),
   };
 }
