@@ -1,3 +1,4 @@
+import { buildNuclides } from './buildNuclides';
 import { buildSpectralLines } from './buildSpectralLines';
 import { buildTranslations } from './buildTranslations';
 
@@ -5,6 +6,7 @@ import { buildTranslations } from './buildTranslations';
 export function assembleDataset() {
   return {
     spectralLines: buildSpectralLines(),
+    nuclides: buildNuclides(),
     translations: buildTranslations(),
   };
 }
