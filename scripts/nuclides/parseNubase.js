@@ -20,6 +20,10 @@ const DECAY_CORRECTIONS = {
   '90Pd': ['B+p ? 2p ?', 'B+p ?;2p ?'],
   // The record is stable with a half-life limit, so the capture has not been observed.
   '123Te': ['EC=100', 'EC ?'],
+  // The branches total 110%: the only other branch is A=22.
+  '151Ho': ['B+=88', 'B+=78'],
+  // The sign is wrong: B+ would include EC, and NUBASE2003 has EC=60;B-=40.
+  '164Ho': ['B+=39', 'B-=39'],
   // The leading digits are missing: the only other branch is A=0.038.
   '182Pt': ['B+=0.962', 'B+=99.962'],
 };
