@@ -29,6 +29,16 @@ export const NEUTRON_MAGIC_NUMBERS = [2, 8, 20, 28, 50, 82, 126];
 export const MAX_MASS_NUMBER = 295;
 export const MAX_NUCLIDE_QUERY_LENGTH = 40;
 
+/** Symbols and names that imply a mass number, in the app's languages. */
+export const NAMED_NUCLIDES = [
+  { z: 1, massNumber: 2, names: ['D', 'deuterium', 'deuterio', '氘', '重水素', '중수소'] },
+  {
+    z: 1,
+    massNumber: 3,
+    names: ['T', 'tritium', 'tritio', '氚', '三重水素', 'トリチウム', '삼중수소'],
+  },
+];
+
 /** NUBASE2020 uses a year of 365.2422 days. */
 export const SECONDS_PER_DISPLAY_UNIT = {
   ns: 1e-9,
