@@ -38,7 +38,7 @@ function isDelayedEmission(branch, primaryBranch) {
 }
 
 /** Returns the branches that are not a part of another listed branch, as B-n is of B-. */
-export function getPrimaryBranches(branches) {
+function getPrimaryBranches(branches) {
   const modes = branches.map((branch) => branch.mode);
   return branches.filter((branch) => !modes.includes(BRANCH_MODES[branch.mode].parentMode));
 }
