@@ -8,10 +8,10 @@ import {
 import { getDominantBranch } from '../../utils/nuclide/getDominantBranch';
 import { parseBranches } from '../../utils/nuclide/parseBranches';
 import { createRowReader, createTableError } from './createRowReader';
+import { ELEMENT_COUNT } from './elements/indexRows';
 import { readTable } from './readTable';
 
 const FILE_NAME = 'nuclides.csv';
-const MAX_Z = 118;
 // The published abundances are rounded one by one: those of sulfur total 99.9938%.
 const ABUNDANCE_TOLERANCE_PCT = 0.01;
 
@@ -60,7 +60,7 @@ function readBranches(reader) {
 
 function readNuclide(row) {
   const reader = createRowReader(FILE_NAME, getRowName(row), row);
-  const z = reader.readNumber('z', { min: 1, max: MAX_Z, isInteger: true });
+  const z = reader.readNumber('z', { min: 1, max: ELEMENT_COUNT, isInteger: true });
   return {
     z,
     massNumber: reader.readNumber('massNumber', { min: z, max: MAX_MASS_NUMBER, isInteger: true }),
