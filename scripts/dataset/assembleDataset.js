@@ -1,5 +1,7 @@
 import { buildElements, readElementTables } from './buildElements';
 import { buildNuclides } from './buildNuclides';
+import { buildReductionPotentials } from './buildReductionPotentials';
+import { buildSolubility } from './buildSolubility';
 import { buildSpectralLines } from './buildSpectralLines';
 import { buildTranslations } from './buildTranslations';
 
@@ -9,6 +11,8 @@ export function assembleDataset() {
     elements: buildElements(readElementTables()),
     spectralLines: buildSpectralLines(),
     nuclides: buildNuclides(),
+    reductionPotentials: buildReductionPotentials(),
+    solubility: buildSolubility(),
     translations: buildTranslations(),
   };
 }
