@@ -1,6 +1,3 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { LANGUAGES } from '../../constants/languages';
 import { createTableError } from './createRowReader';
 import { indexRows } from './elements/indexRows';
@@ -16,7 +13,7 @@ import {
   readOxidationStates,
   readPhaseTransitions,
 } from './elements/readProperties';
-import { DATA_DIRECTORY, readTable } from './readTable';
+import { readTable } from './readTable';
 
 const CLASSIFICATION_FILE = 'elements/classification.csv';
 
@@ -41,9 +38,7 @@ function getTextFileName(language) {
 
 /** Returns the rows of every element table, keyed by its file name in data/. */
 export function readElementTables() {
-  const fileNames = [...Object.keys(FIELD_READERS), ...LANGUAGES.map(getTextFileName)].filter(
-    (fileName) => existsSync(path.join(DATA_DIRECTORY, fileName)),
-  );
+  const fileNames = [...Object.keys(FIELD_READERS), ...LANGUAGES.map(getTextFileName)];
   return Object.fromEntries(fileNames.map((fileName) => [fileName, readTable(fileName)]));
 }
 
@@ -88,7 +83,6 @@ export function buildElements(tables) {
 
   for (const element of elements) Object.assign(element, { nameOrigin: {}, use: {} });
   for (const language of LANGUAGES) {
-    if (!tables[getTextFileName(language)]) continue;
     forEachRow(tables, getTextFileName(language), elements, (reader, element) => {
       element.nameOrigin[language] = reader.readText('nameOrigin');
       element.use[language] = reader.readText('use');

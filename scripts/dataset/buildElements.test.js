@@ -27,6 +27,12 @@ test('refuses a repeated z', () => {
   expect(build).toThrow('elements/masses.csv, row z=26, field z: 26 is repeated');
 });
 
+test('refuses a missing text in any language', () => {
+  expect(buildWithIronField('element-texts/ja.csv', 'use', '')).toThrow(
+    'element-texts/ja.csv, row z=26, field use: the value is missing',
+  );
+});
+
 test.each([
   ['configurations', 'electronConfig', '[Ar] 3d7 4s2', 'the electrons sum to 27, not 26'],
   ['configurations', 'electronConfig', '[Ar] 3d5 4s3', '4s3 is outside 1 to 2'],
