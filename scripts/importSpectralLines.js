@@ -4,7 +4,8 @@ import { stringify } from 'csv-stringify/sync';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { DATA_DIRECTORY, readTable } from './dataset/readTable';
+import { getElementBySymbol } from '../utils/dataset/elements';
+import { DATA_DIRECTORY } from './dataset/readTable';
 import { parseNistSpectra } from './spectra/parseNistSpectra';
 import { reduceSpectrum } from './spectra/reduceSpectrum';
 
@@ -12,11 +13,11 @@ const WAVELENGTH_DECIMAL_COUNT = 3;
 const INTENSITY_SIGNIFICANT_DIGITS = 3;
 
 function createRows(sourceText) {
-  const zBySymbol = new Map(readTable('atomic-weights.csv').map((row) => [row.symbol, row.z]));
   return parseNistSpectra(sourceText).flatMap(({ symbol, lines }) => {
-    if (!zBySymbol.has(symbol)) throw new Error(`"${symbol}" is not an element symbol`);
+    const element = getElementBySymbol(symbol);
+    if (!element) throw new Error(`"${symbol}" is not an element symbol`);
     return reduceSpectrum(lines).map((line) => ({
-      z: zBySymbol.get(symbol),
+      z: element.z,
       wavelengthNm: Number(line.wavelengthNm.toFixed(WAVELENGTH_DECIMAL_COUNT)),
       relIntensity: Number(line.relIntensity.toPrecision(INTENSITY_SIGNIFICANT_DIGITS)),
       isIonized: String(line.isIonized),
