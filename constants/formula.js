@@ -43,7 +43,7 @@ export const FORMULA_ERROR = {
   separatorInGroup: 'separatorInGroup', // (CuSO4·5H2O)2
 
   ambiguousCharge: 'ambiguousCharge', // Fe3+, SO42-: a digit is either a count or the charge
-  invalidCharge: 'invalidCharge', // Fe^3, Na+-, Fe^100+ {max}
+  invalidCharge: 'invalidCharge', // Fe^3, Na+-, NaCl-35, Fe^100+ {max}
   misplacedCharge: 'misplacedCharge', // Na+Cl-, CH3-CH3: a sign before the end
   uppercaseState: 'uppercaseState', // NaCl(S), NaCl(AQ)
   misplacedState: 'misplacedState', // Na(s)Cl: a state before the end
@@ -71,6 +71,6 @@ export const EQUATION_ERROR = {
   chargeNotConserved: 'chargeNotConserved', // Fe^2+ = Fe^3+, where only the atoms can balance
   multipleSolutions: 'multipleSolutions', // H2 + O2 = H2O + H2O2 {solutionCount}
   zeroCoefficient: 'zeroCoefficient', // CaCO3 + CO = CaO + CO2 {formula}
-  negativeCoefficient: 'negativeCoefficient', // H2 = H2O + O2 {formula}, on the wrong side
+  negativeCoefficient: 'negativeCoefficient', // H2O + H2 = H2O2 {formula}, on the wrong side
   coefficientTooLarge: 'coefficientTooLarge', // a coefficient or atom total above 2^53 - 1
 };

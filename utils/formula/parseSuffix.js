@@ -14,7 +14,7 @@ function parseCharge(notation) {
   const text = notation.normalize('NFKC').replace(/−/g, '-').replace(/[\^ ]/g, '');
   const sign = text.includes('-') ? -1 : 1;
   if (/^(?:\++|-+)$/.test(text)) return sign * text.length;
-  if (/^(?:[1-9]\d*[-+]|[-+][1-9]\d*)$/.test(text)) return sign * Number(text.replace(/[-+]/, ''));
+  if (/^(?:[1-9]\d*[-+]|[-+][1-9])$/.test(text)) return sign * Number(text.replace(/[-+]/, ''));
   return NaN;
 }
 

@@ -1,14 +1,9 @@
 // The most precise standard atomic weights (F, P) have 9 decimals.
 const DECIMAL_COUNT = 9;
-
-const scaledMassByElement = new Map();
+const SCALE = 10 ** DECIMAL_COUNT;
 
 function getScaledMass(element) {
-  if (!scaledMassByElement.has(element)) {
-    const digits = element.atomicMass.toFixed(DECIMAL_COUNT).replace('.', '');
-    scaledMassByElement.set(element, BigInt(digits));
-  }
-  return scaledMassByElement.get(element);
+  return Math.round(element.atomicMass * SCALE);
 }
 
 /**
@@ -17,7 +12,13 @@ function getScaledMass(element) {
  * rounding tie.
  */
 export function sumAtomicMasses(atoms) {
-  let scaledSum = BigInt(0);
-  for (const { element, count } of atoms) scaledSum += getScaledMass(element) * BigInt(count);
-  return Number(`${scaledSum}e-${DECIMAL_COUNT}`);
+  const scaledSum = atoms.reduce((sum, atom) => sum + getScaledMass(atom.element) * atom.count, 0);
+  if (Number.isSafeInteger(scaledSum)) return scaledSum / SCALE;
+
+  // Above about 9 million g/mol, only the slower BigInt holds every digit.
+  const largeSum = atoms.reduce(
+    (sum, atom) => sum + BigInt(getScaledMass(atom.element)) * BigInt(atom.count),
+    0n,
+  );
+  return Number(`${largeSum}e-${DECIMAL_COUNT}`);
 }

@@ -25,6 +25,11 @@ function isIsotope({ body, chargeNotation }, atoms) {
   return body === symbol && /^-\d+$/.test(chargeNotation) && Number(chargeNotation.slice(1)) > z;
 }
 
+/** Fe2++ gives the charge twice, or once after a count. */
+function hasTwoNotations({ body, chargeNotation }) {
+  return /^[-+]{2,}$/.test(chargeNotation) && SINGLE_TERM_PATTERN.test(body);
+}
+
 /** Returns the failure for a charge from `parseSuffix` that is malformed or ambiguous, or null. */
 export function validateCharge(suffix, atoms) {
   const { body, charge, chargeNotation, chargeIndex } = suffix;
@@ -33,7 +38,7 @@ export function validateCharge(suffix, atoms) {
   if (isIsotope(suffix, atoms)) {
     return createFailure(FORMULA_ERROR.isotope, chargeIndex, chargeNotation.length);
   }
-  if (Number.isNaN(charge) || Math.abs(charge) > MAX_CHARGE) {
+  if (Number.isNaN(charge) || Math.abs(charge) > MAX_CHARGE || hasTwoNotations(suffix)) {
     return createFailure(FORMULA_ERROR.invalidCharge, chargeIndex, chargeNotation.length, {
       max: MAX_CHARGE,
     });

@@ -4,7 +4,7 @@ import { TOKEN } from './tokenizeFormula';
 
 const FRACTION_PATTERN = /^(?:\d+[.,/]\d+|[₀-₉]+[.,/][₀-₉]+)/;
 // A count, a full stop and a whole part that is water, as in the "4.5H2O" of CuSO4.5H2O.
-const COUNT_BEFORE_WATER_PATTERN = /^[1-9]\d*\.\d+ *H[2₂]O *(?:[·*.]|$)/;
+const COUNT_BEFORE_WATER_PATTERN = /^[1-9]\d*\.\d+ *H[2₂]O *(?:[·*.]|$)/i;
 
 function rejectNumber(code, token, params) {
   return createFailure(code, token.index, token.text.length, params);
