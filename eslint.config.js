@@ -17,7 +17,7 @@ const LAYERS = [
 
 const layerZones = LAYERS.map((layer, index) => ({
   target: layer,
-  from: ['src/App.js', 'scripts', ...LAYERS.slice(0, index)],
+  from: ['src/App.js', 'src/startup', 'scripts', ...LAYERS.slice(0, index)],
   message: `Imports run one way: ${LAYERS.join(' → ')}.`,
 }));
 

@@ -1,0 +1,3 @@
+export const QUIZ_LEVELS = ['easy', 'medium', 'hard'];
+
+export const QUESTION_COUNT = 10;

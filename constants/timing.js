@@ -1,0 +1,4 @@
+export const MOTION_DURATION_MS = 200;
+export const SEARCH_DEBOUNCE_MS = 150;
+export const TOAST_DURATION_MS = 4000;
+export const ACTION_TOAST_DURATION_MS = 8000;
