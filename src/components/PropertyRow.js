@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/spacing';
+import { useTranslation } from '../hooks/useTranslation';
+import { Text } from './Text';
+
+export const MISSING_VALUE = '—';
+
+/**
+ * A label and its value, for a ListCard. A null `value` shows a dash with "not determined".
+ * `note` goes under the value, and `children` (a bar or scale) under the whole row.
+ */
+export function PropertyRow({ label, value, note, children }) {
+  const { t } = useTranslation();
+  const isMissing = value === null;
+  const shownNote = note ?? (isMissing ? t('common.notDetermined') : null);
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.line}>
+        <Text color="textSecondary" style={styles.label}>
+          {label}
+        </Text>
+        <View style={styles.values}>
+          <Text preset="bodyStrong" style={styles.value}>
+            {isMissing ? MISSING_VALUE : value}
+          </Text>
+          {shownNote && (
+            <Text preset="caption" color="textSecondary" style={styles.value}>
+              {shownNote}
+            </Text>
+          )}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: 14, gap: SPACING.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  label: { flexShrink: 1 },
+  values: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+  value: { textAlign: 'right' },
+});

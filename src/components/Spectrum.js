@@ -1,0 +1,96 @@
+import { memo, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, Line, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { PALETTES } from '../../constants/palette';
+import { RADIUS, SPACING } from '../../constants/spacing';
+import { VISIBLE_MAX_NM, VISIBLE_MIN_NM } from '../../constants/spectrum';
+import { getElement } from '../../utils/dataset/elements';
+import { getVisibleLines } from '../../utils/dataset/spectralLines';
+import { convertWavelengthToColor } from '../../utils/spectrum/convertWavelengthToColor';
+import { describeSpectrum, getEmptySpectrumMessage } from '../../utils/spectrum/describeSpectrum';
+import { getBandFraction } from '../../utils/spectrum/getBandFraction';
+import { useTranslation } from '../hooks/useTranslation';
+import { Text } from './Text';
+
+const BLACK = '#000000';
+const RAINBOW_STEP_NM = 10;
+
+function Rainbow() {
+  const gradientId = useId();
+  const stopCount = (VISIBLE_MAX_NM - VISIBLE_MIN_NM) / RAINBOW_STEP_NM + 1;
+  const wavelengths = Array.from(
+    { length: stopCount },
+    (_, index) => VISIBLE_MIN_NM + index * RAINBOW_STEP_NM,
+  );
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
+          {wavelengths.map((wavelengthNm) => (
+            <Stop
+              key={wavelengthNm}
+              offset={getBandFraction(wavelengthNm)}
+              stopColor={convertWavelengthToColor(wavelengthNm)}
+            />
+          ))}
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </>
+  );
+}
+
+/**
+ * The visible band of element `z`: coloured lines on black, or with `isAbsorption` dark lines on a
+ * rainbow. A line's opacity is its relative intensity. An empty band says why it is empty.
+ */
+export const Spectrum = memo(function Spectrum({ z, isAbsorption = false, lineWidth = 2, style }) {
+  const { t, language } = useTranslation();
+  const label = describeSpectrum(getElement(z), t, language, isAbsorption);
+  const emptyMessage = getEmptySpectrumMessage(z, t);
+  return (
+    <View accessible role="img" aria-label={label} style={[styles.band, style]}>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        {isAbsorption && <Rainbow />}
+        {getVisibleLines(z).map(({ wavelengthNm, relIntensity }) => {
+          const x = `${getBandFraction(wavelengthNm) * 100}%`;
+          return (
+            <Line
+              key={wavelengthNm}
+              x1={x}
+              x2={x}
+              y2="100%"
+              stroke={isAbsorption ? BLACK : convertWavelengthToColor(wavelengthNm)}
+              strokeOpacity={relIntensity}
+              strokeWidth={lineWidth}
+            />
+          );
+        })}
+      </Svg>
+      {emptyMessage && (
+        <Text preset="caption" style={styles.emptyMessage}>
+          {emptyMessage}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  band: {
+    minHeight: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.md,
+    backgroundColor: BLACK,
+  },
+  emptyMessage: {
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.sm,
+    backgroundColor: BLACK,
+    color: PALETTES.dark.textSecondary,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PALETTES } from '../../constants/palette';
+
+export const ThemeContext = createContext(PALETTES.light);
+
+/** Returns the palette in force. */
+export function useTheme() {
+  return use(ThemeContext);
+}
+
+/** Returns a hook that gives the styles of `createStyles(theme)`, built once for each theme. */
+export function createThemedStyles(createStyles) {
+  const stylesByTheme = new Map();
+  return function useStyles() {
+    const theme = useTheme();
+    if (!stylesByTheme.has(theme)) stylesByTheme.set(theme, StyleSheet.create(createStyles(theme)));
+    return stylesByTheme.get(theme);
+  };
+}

@@ -1,0 +1,15 @@
+import { useWindowDimensions } from 'react-native';
+
+import { MIN_WIDE_LAYOUT_WIDTH } from '../../constants/spacing';
+
+const MAX_SHORT_HEIGHT = 500;
+
+/** Classifies the window: `isWide` has room for two columns; `isShort` is a phone on its side. */
+export function useWindowClass() {
+  const { width, height } = useWindowDimensions();
+  return {
+    isLandscape: width > height,
+    isWide: width >= MIN_WIDE_LAYOUT_WIDTH,
+    isShort: height <= MAX_SHORT_HEIGHT,
+  };
+}

@@ -1,0 +1,31 @@
+import { createStore } from 'zustand';
+
+import { createRecordTypes } from '../../utils/storage/createRecordTypes';
+import { createRepository } from '../../utils/storage/createRepository';
+import { createRecordActions } from './createRecordActions';
+
+/** Resolves to the app's store, filled from `storage` and written through to it. */
+export async function createAppStore({ storage, defaultLanguage }) {
+  const recordTypes = createRecordTypes(defaultLanguage);
+  const emptyRecords = Object.fromEntries(
+    Object.entries(recordTypes).map(([name, { emptyData }]) => [name, emptyData]),
+  );
+  const store = createStore(() => ({ ...emptyRecords, toast: null }));
+
+  /** `toast` is `{messageKey, params?, actionKey?, onAction?}`, with translation keys. */
+  const showToast = (toast) => store.setState({ toast });
+  const hideToast = () => store.setState({ toast: null });
+
+  const repository = createRepository({
+    storage,
+    recordTypes,
+    onChange: (name, data) => store.setState({ [name]: data }),
+    onSaveError: () => showToast({ messageKey: 'common.saveFailed' }),
+  });
+  store.setState({
+    actions: { ...createRecordActions(repository, store.getState), showToast, hideToast },
+  });
+
+  await repository.load();
+  return store;
+}
