@@ -2,7 +2,6 @@ function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/utils', '<rootDir>/constants'],
     testMatch: ['<rootDir>/{src,dev}/**/*.test.js'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],

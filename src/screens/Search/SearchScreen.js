@@ -1,0 +1,7 @@
+import { Screen } from '../../components/Screen';
+import { useTranslation } from '../../hooks/useTranslation';
+
+export function SearchScreen() {
+  const { t } = useTranslation();
+  return <Screen isTab title={t('tabs.search')} />;
+}
