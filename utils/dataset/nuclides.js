@@ -1,4 +1,5 @@
 import dataset from '../../assets/dataset.json';
+import { MAX_PROTON_COUNT } from '../../constants/nuclideChart';
 import {
   DECAY_MODES,
   HALF_LIFE_KINDS,
@@ -21,6 +22,11 @@ import { parseBranches } from '../nuclide/parseBranches';
  * @property {?number} abundancePct Percentage of the element's atoms in nature.
  * @property {?string} abundanceText `abundancePct` with its published digits.
  */
+
+// Indexes into the tuple that decodeNuclide reads.
+const MASS_NUMBER_INDEX = 0;
+const DECAY_MODE_INDEX = 1;
+const IS_ISOMER_INDEX = 7;
 
 const isotopesByZ = new Map();
 let groundStates;
@@ -82,4 +88,27 @@ export function getNuclides() {
 /** Returns whether element `z` has no stable isotope. */
 export function isRadioactiveElement(z) {
   return getIsotopes(z).every((nuclide) => nuclide.halfLifeKind !== 'stable');
+}
+
+/**
+ * Returns the ground states as runs `{z, n, length, decayMode}`: `length` isotopes of one decay
+ * mode, with consecutive neutron counts from `n`. It reads the tuples, and decodes no Nuclide.
+ */
+export function getDecayModeRuns() {
+  const runs = [];
+  for (let z = 1; z <= MAX_PROTON_COUNT; z += 1) {
+    let run = null;
+    for (const tuple of dataset.nuclides[z]) {
+      if (tuple[IS_ISOMER_INDEX]) continue;
+      const n = tuple[MASS_NUMBER_INDEX] - z;
+      const decayMode = DECAY_MODES[tuple[DECAY_MODE_INDEX]];
+      if (run !== null && run.decayMode === decayMode && run.n + run.length === n) {
+        run.length += 1;
+      } else {
+        run = { z, n, length: 1, decayMode };
+        runs.push(run);
+      }
+    }
+  }
+  return runs;
 }
