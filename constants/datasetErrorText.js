@@ -2,8 +2,7 @@
 export const DATASET_ERROR_TEXT = {
   en: {
     title: 'Lantha’s data is damaged',
-    message:
-      'The app won’t show values that might be wrong. Update or reinstall Lantha to repair it.',
+    message: 'The app won’t show values that might be wrong. Update or reinstall Lantha.',
   },
   'zh-Hant': {
     title: 'Lantha 的資料已損毀',

@@ -22,7 +22,7 @@ const ICONS = [
 
 function drawLine(wavelengthNm, singleColor) {
   const firstNm = WAVELENGTHS_NM[0];
-  const x = 20 + (57 * (wavelengthNm - firstNm)) / (WAVELENGTHS_NM.at(-1) - firstNm);
+  const x = 21 + (54 * (wavelengthNm - firstNm)) / (WAVELENGTHS_NM.at(-1) - firstNm);
   const color = singleColor ?? convertWavelengthToColor(wavelengthNm);
   const glow = singleColor ? '' : `filter: drop-shadow(0 0 2px ${color})`;
   return `<rect x="${x}" y="67" width="3" height="16" rx="1.5" fill="${color}" style="${glow}"/>`;
@@ -39,8 +39,8 @@ function drawIcon({ size, tileScale, fill = 'none', radius = 0, singleColor }) {
     </style>
     <svg width="${size}" height="${size}" viewBox="${origin} ${origin} ${side} ${side}" display="block">
       <rect width="100" height="100" rx="${radius}" fill="${fill}"/>
-      <text x="19.5" y="24" font-size="10" fill="${singleColor ?? accent}">57</text>
-      <text x="17" y="60" font-size="43" letter-spacing="-1" fill="${singleColor ?? text}">La</text>
+      <text x="20.5" y="22" font-size="10" fill="${singleColor ?? accent}">57</text>
+      <text x="17.5" y="61" font-size="48" letter-spacing="-1" fill="${singleColor ?? text}">La</text>
       ${WAVELENGTHS_NM.map((wavelengthNm) => drawLine(wavelengthNm, singleColor)).join('')}
     </svg>`;
 }

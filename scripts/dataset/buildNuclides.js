@@ -5,10 +5,10 @@ import {
   HALF_LIFE_UNITS,
   MAX_MASS_NUMBER,
 } from '../../constants/nuclides';
+import { ELEMENT_COUNT } from '../../constants/periodicTable';
 import { getDominantBranch } from '../../utils/nuclide/getDominantBranch';
 import { parseBranches } from '../../utils/nuclide/parseBranches';
 import { createRowReader, createTableError } from './createRowReader';
-import { ELEMENT_COUNT } from './elements/indexRows';
 import { readTable } from './readTable';
 
 const FILE_NAME = 'nuclides.csv';

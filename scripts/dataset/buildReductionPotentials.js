@@ -1,3 +1,4 @@
+import { ELEMENT_COUNT } from '../../constants/periodicTable';
 import { REACTIVITY_SERIES } from '../../constants/reactivity';
 import { getReactivity } from '../../utils/reactivity/getReactivity';
 import { createRowReader, createTableError } from './createRowReader';
@@ -36,7 +37,7 @@ function readEntry(row) {
   if (isReference && e0V !== 0) reader.throwFieldError('e0V', 'the reference must be 0');
   return {
     series,
-    z: reader.readNumber('z', { min: 1, max: 118, isInteger: true }),
+    z: reader.readNumber('z', { min: 1, max: ELEMENT_COUNT, isInteger: true }),
     ...readHalfReaction(reader, series),
     state: reader.readEnum('state', STATES),
     e0V,

@@ -1,3 +1,4 @@
+import { ELEMENT_COUNT } from '../../constants/periodicTable';
 import { SPECTRAL_BANDS } from '../../constants/spectrum';
 import { getSpectralBand } from '../../utils/spectrum/getSpectralBand';
 import { createRowReader, createTableError } from './createRowReader';
@@ -7,7 +8,7 @@ const FILE_NAME = 'spectral-lines.csv';
 
 function addLine(spectra, row) {
   const reader = createRowReader(FILE_NAME, `z=${row.z} ${row.wavelengthNm} nm`, row);
-  const z = reader.readNumber('z', { min: 1, max: 118, isInteger: true });
+  const z = reader.readNumber('z', { min: 1, max: ELEMENT_COUNT, isInteger: true });
   const wavelengthNm = reader.readNumber('wavelengthNm', { min: 10, max: 10_000 });
   const relIntensity = reader.readNumber('relIntensity', { min: 0.0001, max: 1 });
 

@@ -1,27 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, SPACING } from '../../constants/spacing';
+import { TEXT_PRESETS } from '../../constants/typography';
+import { fitFontSize } from '../../utils/format/fitFontSize';
 import { useTheme } from '../hooks/useTheme';
 import { useTranslation } from '../hooks/useTranslation';
 import { useWindowClass } from '../hooks/useWindowClass';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-// A large title is already twice the size of body text.
-const MAX_LARGE_TITLE_SCALE = 1.2;
+const ACTIONS_WIDTH = 2 * MIN_TARGET_SIZE + SPACING.sm;
 
-/** The large title of a tab. */
+/** The large title of a tab. It is as large as fits one line, so it does not scale further. */
 export function TabHeader({ title, actions }) {
   const { isShort } = useWindowClass();
+  const { width } = useWindowDimensions();
+  const preset = isShort ? 'title' : 'largeTitle';
+  const titleWidth = width - 2 * SPACING.lg - (actions ? ACTIONS_WIDTH : 0);
+  const fontSize = fitFontSize(title, titleWidth, TEXT_PRESETS[preset].fontSize);
   return (
     <View style={[styles.tabHeader, isShort && styles.shortTabHeader]}>
       <Text
         role="heading"
         aria-level={1}
-        preset={isShort ? 'title' : 'largeTitle'}
-        maxFontSizeMultiplier={MAX_LARGE_TITLE_SCALE}
-        style={styles.tabTitle}
+        preset={preset}
+        allowFontScaling={false}
+        style={[styles.tabTitle, { fontSize }]}
       >
         {title}
       </Text>

@@ -1,6 +1,5 @@
+import { ELEMENT_COUNT } from '../../../constants/periodicTable';
 import { createRowReader, createTableError } from '../createRowReader';
-
-export const ELEMENT_COUNT = 118;
 
 /**
  * Returns one row reader for each element, in order of z. Throws unless `rows` has every z exactly
