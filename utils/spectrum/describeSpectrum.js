@@ -1,5 +1,6 @@
 import { getSpectralLines, getVisibleLines } from '../dataset/spectralLines';
 import { formatFixed } from '../format/formatNumber';
+import { getStrongestLines } from './selectLines';
 
 const DESCRIBED_LINE_COUNT = 4;
 
@@ -11,9 +12,7 @@ export function getEmptySpectrumMessage(z, t) {
 
 /** Returns the text alternative of an element's visible spectrum, with its strongest lines. */
 export function describeSpectrum(element, t, language, isAbsorption = false) {
-  const wavelengths = [...getVisibleLines(element.z)]
-    .sort((first, second) => second.relIntensity - first.relIntensity)
-    .slice(0, DESCRIBED_LINE_COUNT)
+  const wavelengths = getStrongestLines(getVisibleLines(element.z), DESCRIBED_LINE_COUNT)
     .map(({ wavelengthNm }) => formatFixed(wavelengthNm, 1, language))
     .join('; ');
   const key = isAbsorption ? 'spectrum.absorptionLabel' : 'spectrum.emissionLabel';
