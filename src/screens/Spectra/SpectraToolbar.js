@@ -1,0 +1,111 @@
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '../../../constants/spacing';
+import { getElement } from '../../../utils/dataset/elements';
+import { Button } from '../../components/Button';
+import { ElementTile } from '../../components/ElementTile';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
+
+const MODES = ['emission', 'absorption'];
+
+function ElementSelector({ z, onOpenPicker, onRemove }) {
+  const styles = useStyles();
+  const theme = useTheme();
+  const { t, language } = useTranslation();
+  const element = getElement(z);
+  const name = element.names[language];
+  return (
+    <View style={styles.selector}>
+      <Touchable
+        label={t('spectra.changeElement', { name })}
+        onPress={onOpenPicker}
+        style={styles.selectorButton}
+      >
+        <ElementTile element={element} size={38} />
+        <Text preset="bodyStrong" style={styles.name}>
+          {name}
+        </Text>
+        <Icon name="chevron-down" size={18} color={theme.accent} />
+      </Touchable>
+      {onRemove && (
+        <IconButton
+          icon="close"
+          color={theme.textSecondary}
+          label={t('spectra.removeElement', { name })}
+          onPress={onRemove}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Chooses the elements and the mode. `onOpenPicker(index)` names the element to set, 0 or 1. */
+export function SpectraToolbar({
+  atomicNumbers,
+  mode,
+  onModeChange,
+  onOpenPicker,
+  onRemoveSecondElement,
+}) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const [firstZ, secondZ] = atomicNumbers;
+  return (
+    <View style={styles.toolbar}>
+      <ElementSelector z={firstZ} onOpenPicker={() => onOpenPicker(0)} />
+      {secondZ ? (
+        <ElementSelector
+          z={secondZ}
+          onOpenPicker={() => onOpenPicker(1)}
+          onRemove={onRemoveSecondElement}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="add"
+          title={t('spectra.compare')}
+          onPress={() => onOpenPicker(1)}
+          style={styles.compareButton}
+        />
+      )}
+      <SegmentedControl
+        label={t('spectra.modeLabel')}
+        options={MODES.map((value) => ({ value, label: t(`spectra.mode.${value}`) }))}
+        value={mode}
+        onChange={onModeChange}
+        style={styles.modes}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  selector: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: theme.surface,
+  },
+  selectorButton: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    padding: 5,
+    paddingRight: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+  name: { flexGrow: 1, flexShrink: 1, paddingLeft: 2 },
+  compareButton: { flexGrow: 1 },
+  modes: { flexGrow: 1, minWidth: 240, maxWidth: '100%', alignContent: 'stretch' },
+}));
