@@ -1,7 +1,13 @@
 import datasetChecksum from '../assets/datasetChecksum.json';
 import { MAX_HISTORY_ENTRIES } from '../constants/storage';
 import { createMemoryStorage } from './createMemoryStorage';
-import { createAlkaneFormulas, createHistory, createSampleRecords } from './sampleRecords';
+import {
+  createAlkaneFormulas,
+  createAttempts,
+  createMissedElements,
+  createHistory,
+  createSampleRecords,
+} from './sampleRecords';
 import { encodeRecords } from './storedRecords';
 
 function createAppProps(records, storageOptions) {
@@ -17,6 +23,11 @@ export const SCENARIOS = {
   'Sample records': () => createAppProps(createSampleRecords()),
   'Full history': () =>
     createAppProps({ history: createHistory(createAlkaneFormulas(MAX_HISTORY_ENTRIES)) }),
+  'Many quiz attempts': () =>
+    createAppProps({
+      attempts: createAttempts(5000),
+      missedElements: createMissedElements([104, 59, 51, 19, 74, 80, 82, 50, 47, 110, 11, 26]),
+    }),
   'Rejected writes': () => createAppProps(createSampleRecords(), { shouldRejectWrites: true }),
   'Rejected reads': () => createAppProps(createSampleRecords(), { shouldRejectReads: true }),
   'Wrong checksum': () => ({ ...createAppProps({}), expectedChecksum: 'wrong' }),

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+
+import { RADIUS, SPACING } from '../../../constants/spacing';
+import { getElement } from '../../../utils/dataset/elements';
+import { Card } from '../../components/Card';
+import { ElementTile } from '../../components/ElementTile';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useOpenElement } from '../../hooks/useOpenElement';
+import { useTranslation } from '../../hooks/useTranslation';
+
+/** Named tiles that each open their element's detail. */
+export function ElementTiles({ atomicNumbers }) {
+  const { t, language } = useTranslation();
+  const openElement = useOpenElement();
+  return (
+    <Card style={styles.card}>
+      {atomicNumbers.map(getElement).map((element) => (
+        <Touchable
+          key={element.z}
+          label={t('common.openElement', { name: element.names[language] })}
+          onPress={() => openElement(element.z)}
+          style={styles.item}
+        >
+          <ElementTile element={element} size={52} />
+          <Text preset="caption">{element.names[language]}</Text>
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 0,
+    padding: SPACING.sm,
+  },
+  item: {
+    minWidth: '25%',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.md,
+  },
+});

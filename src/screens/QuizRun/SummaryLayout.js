@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../../constants/spacing';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Columns } from '../../components/Columns';
+import { Icon } from '../../components/Icon';
+import { ScreenScrollView } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
+import { useWindowClass } from '../../hooks/useWindowClass';
+import { ScoreRing } from './ScoreRing';
+
+/**
+ * The end of a run. `ring` is `{score, total, label}`, `badge` an optional achievement and `action`
+ * an optional `{title, onPress}` that is offered beside the button that leaves the screen.
+ */
+export function SummaryLayout({ ring, title, details, badge, action, children }) {
+  const styles = useStyles();
+  const theme = useTheme();
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { isShort } = useWindowClass();
+  useAnnouncement([title, ring.label, badge].filter(Boolean).join('. '));
+
+  const scoreCard = (
+    <Card style={[styles.card, isShort && styles.shortCard]}>
+      <ScoreRing {...ring} size={isShort ? 104 : 152} />
+      <View style={styles.texts}>
+        <Text role="heading" aria-level={2} preset="title" style={styles.centeredText}>
+          {title}
+        </Text>
+        <Text color="textSecondary" style={styles.centeredText}>
+          {details}
+        </Text>
+        {badge && (
+          <View style={styles.badge}>
+            <Icon name="trophy" size={16} color={theme.accent} />
+            <Text preset="label" color="accent" style={styles.badgeText}>
+              {badge}
+            </Text>
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+
+  return (
+    <>
+      <ScreenScrollView>
+        <Columns start={scoreCard} end={children} />
+      </ScreenScrollView>
+      <View style={styles.footer}>
+        <Button
+          variant={action ? 'secondary' : 'primary'}
+          title={t('quiz.backToLevels')}
+          onPress={() => navigation.goBack()}
+          style={styles.button}
+        />
+        {action && <Button {...action} style={styles.button} />}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  card: { alignItems: 'center', paddingVertical: SPACING.xl },
+  shortCard: { paddingVertical: SPACING.md, gap: SPACING.sm },
+  texts: { alignItems: 'center', gap: SPACING.xs },
+  centeredText: { textAlign: 'center' },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginTop: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderRadius: RADIUS.card,
+    backgroundColor: theme.accentMuted,
+  },
+  badgeText: { flexShrink: 1 },
+  footer: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+}));
