@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { fitFontSize } from '../../../utils/format/fitFontSize';
 import { getGridRect } from '../../../utils/grid/gridLayout';
+import { getGridNeighbors } from '../../../utils/grid/gridOrder';
+import { useArrowKeyFocus } from '../../hooks/useArrowKeyFocus';
 import { useTheme } from '../../hooks/useTheme';
 import { GraphicText } from '../Text';
 import { Touchable } from '../Touchable';
-import { useArrowKeyFocus } from './useArrowKeyFocus';
 
 /** Returns the style that places a cell at a grid position. */
 export function getCellFrame(gridPosition, { layout, scale, metrics }) {
@@ -43,7 +44,9 @@ export const GridCell = memo(function GridCell({
 }) {
   const { layout, metrics } = geometry;
   const { detailSize, maxTextWidth } = metrics;
-  const { linkNeighbors, focusProps } = useArrowKeyFocus(element, cellNodesByZ);
+  const { linkNeighbors, focusProps } = useArrowKeyFocus((direction) =>
+    cellNodesByZ.get(getGridNeighbors(element)[direction]?.z),
+  );
   const registerNode = useCallback(
     (node) => {
       cellNodesByZ.set(element.z, node);

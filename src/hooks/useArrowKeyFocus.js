@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { findNodeHandle, Platform } from 'react-native';
 
-import { getGridNeighbors } from '../../../utils/grid/gridOrder';
-
 const DIRECTIONS_BY_KEY = {
   ArrowLeft: 'left',
   ArrowRight: 'right',
@@ -13,14 +11,11 @@ const DIRECTIONS_BY_KEY = {
 /**
  * Makes the arrow keys move from a cell to its neighbours. Phones deliver no key events: iOS moves
  * the focus by position, and Android by the `nextFocus*` props, which `linkNeighbors` sets when the
- * cell takes the focus. `cellNodesByZ` maps each atomic number to its cell's host node.
+ * cell takes the focus. `getNeighborNode(direction)` returns the host node of the cell to the
+ * 'left', 'right', 'up' or 'down', or undefined at an edge.
  */
-export function useArrowKeyFocus(element, cellNodesByZ) {
+export function useArrowKeyFocus(getNeighborNode) {
   const [nextFocusProps, setNextFocusProps] = useState(null);
-
-  function getNeighborNode(direction) {
-    return cellNodesByZ.get(getGridNeighbors(element)[direction]?.z);
-  }
 
   function linkNeighbors() {
     if (Platform.OS !== 'android') return;
@@ -34,7 +29,8 @@ export function useArrowKeyFocus(element, cellNodesByZ) {
   }
 
   function handleKeyDown(event) {
-    const neighborNode = getNeighborNode(DIRECTIONS_BY_KEY[event.nativeEvent.key]);
+    const direction = DIRECTIONS_BY_KEY[event.nativeEvent.key];
+    const neighborNode = direction && getNeighborNode(direction);
     if (!neighborNode) return;
     event.preventDefault();
     neighborNode.focus();
