@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../../constants/spacing';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useWindowClass } from '../../hooks/useWindowClass';
+import { Screen } from '../Screen';
+import { SideLayout } from './SideLayout';
+import { StackedLayout } from './StackedLayout';
+
+/**
+ * A whole screen made of a recoloured table and a scrolling panel. The table does not scroll with
+ * the panel, because its pan gesture takes every drag.
+ *
+ * `gridProps` go to PeriodicGrid. The panel holds the zoom buttons with the text `heading`, the
+ * nodes `controls` and `details`, and the text `note`. In portrait, `toolbar` is above the table.
+ */
+export function GridWithPanel({ title, ...layoutProps }) {
+  const { isLandscape, isShort } = useWindowClass();
+  const [size, handleLayout] = useLayoutSize();
+  const hasSidePanel = isLandscape && isShort;
+  const Layout = hasSidePanel ? SideLayout : StackedLayout;
+  return (
+    <Screen isScrolling={false} title={hasSidePanel ? null : title}>
+      <View style={styles.content} onLayout={handleLayout}>
+        {size && <Layout size={size} title={title} {...layoutProps} />}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: SPACING.xs },
+});

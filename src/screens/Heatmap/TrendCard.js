@@ -1,0 +1,21 @@
+import { formatProperty } from '../../../utils/format/formatProperty';
+import { Card } from '../../components/Card';
+import { ElementSummary } from '../../components/GridWithPanel/ElementSummary';
+import { useTranslation } from '../../hooks/useTranslation';
+import { TrendGraph } from './TrendGraph';
+
+/** The selected element's value, above the graph of all values. */
+export function TrendCard({ element, property, scale }) {
+  const { t, language } = useTranslation();
+  const valueText = formatProperty(property, element[property], language);
+  return (
+    <Card>
+      <ElementSummary
+        element={element}
+        caption={valueText === null ? t('common.notDetermined') : undefined}
+        value={valueText ?? '—'}
+      />
+      <TrendGraph property={property} scale={scale} selectedElement={element} />
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { TEMPERATURE_PRESETS_K, TEMPERATURE_TICKS_K } from '../../../constants/statesOfMatter';
+import { getTemperatureSteps } from '../../../utils/states/getTemperatureSteps';
+import { OptionChips } from '../../components/GridWithPanel/OptionChips';
+import { Slider } from '../../components/Slider';
+import { useTranslation } from '../../hooks/useTranslation';
+
+/** The temperature slider and its presets. Calls `onChange(temperatureK)`. */
+export function TemperatureControls({ temperatureK, temperatureText, onChange }) {
+  const { t } = useTranslation();
+  const presets = Object.entries(TEMPERATURE_PRESETS_K).map(([presetId, value]) => ({
+    value,
+    title: t(`states.preset.${presetId}`),
+  }));
+  return (
+    <>
+      <Slider
+        testID="temperature-slider"
+        label={t('states.temperature')}
+        decrementLabel={t('states.decrease')}
+        incrementLabel={t('states.increase')}
+        values={getTemperatureSteps()}
+        value={temperatureK}
+        valueText={temperatureText}
+        ticks={TEMPERATURE_TICKS_K}
+        onChange={onChange}
+      />
+      <OptionChips
+        label={t('states.presets')}
+        options={presets}
+        value={temperatureK}
+        onChange={onChange}
+      />
+    </>
+  );
+}
