@@ -12,3 +12,6 @@ export const NOBLE_GAS_CORES = {
   Xe: '[Kr] 4d10 5s2 5p6',
   Rn: '[Xe] 4f14 5d10 6s2 6p6',
 };
+
+/** The letter of each shell, from the innermost. */
+export const SHELL_LETTERS = ['K', 'L', 'M', 'N', 'O', 'P', 'Q'];

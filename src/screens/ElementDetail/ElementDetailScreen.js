@@ -1,7 +1,75 @@
-import { Screen } from '../../components/Screen';
-import { useTranslation } from '../../hooks/useTranslation';
+import { useLayoutEffect, useState } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export function ElementDetailScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.table')} />;
+import { getElement } from '../../../utils/dataset/elements';
+import { getElementLabel } from '../../../utils/i18n/elementLabels';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { PressGuardContext } from '../../hooks/usePressGuard';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
+import { DetailHeader } from './DetailHeader';
+import { DetailTabs } from './DetailTabs';
+import { ElectronsTab } from './Electrons/ElectronsTab';
+import { ElementPager } from './ElementPager';
+import { HistoryTab } from './History/HistoryTab';
+import { IsotopesTab } from './Isotopes/IsotopesTab';
+import { OverviewTab } from './Overview/OverviewTab';
+import { PropertiesTab } from './Properties/PropertiesTab';
+import { useDetailLayout } from './useDetailLayout';
+import { useElementSwipe } from './useElementSwipe';
+
+const TAB_COMPONENTS = {
+  overview: OverviewTab,
+  properties: PropertiesTab,
+  electrons: ElectronsTab,
+  isotopes: IsotopesTab,
+  history: HistoryTab,
+};
+const TAB_IDS = Object.keys(TAB_COMPONENTS);
+
+export function ElementDetailScreen({ navigation, route }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { t, language } = useTranslation();
+  const { hasSideHeader } = useDetailLayout();
+  const [tabId, setTabId] = useState('overview');
+
+  const element = getElement(route.params.z);
+  const showElement = (z) => navigation.setParams({ z });
+  const { gesture, pressGuard, contentStyle } = useElementSwipe(element.z, showElement);
+  useAnnouncement(getElementLabel(element, t, language));
+
+  // From iOS 26 a swipe anywhere goes back by default; here only one from the edge may.
+  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+
+  const TabContent = TAB_COMPONENTS[tabId];
+  const pager = <ElementPager element={element} onSelect={showElement} />;
+  const sideInsets = { paddingRight: insets.right };
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View role="main" collapsable={false} style={[styles.screen, hasSideHeader && styles.row]}>
+        <PressGuardContext value={pressGuard}>
+          <DetailHeader element={element}>{hasSideHeader && pager}</DetailHeader>
+          <View style={styles.body}>
+            <DetailTabs tabIds={TAB_IDS} selectedId={tabId} onSelect={setTabId} />
+            <Animated.View style={[styles.fill, sideInsets, contentStyle]}>
+              <TabContent element={element} />
+            </Animated.View>
+            {!hasSideHeader && pager}
+          </View>
+        </PressGuardContext>
+      </View>
+    </GestureDetector>
+  );
 }
+
+const useStyles = createThemedStyles((theme) => ({
+  screen: { flex: 1, backgroundColor: theme.background },
+  row: { flexDirection: 'row' },
+  body: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,47 @@
+import { getElements } from '../../../../utils/dataset/elements';
+import { isDiscoveredBy } from '../../../../utils/element/isDiscoveredBy';
+import { Card } from '../../../components/Card';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { useTranslation } from '../../../hooks/useTranslation';
+import { MiniTableCard } from '../MiniTableCard';
+import { ColumnsTabLayout } from '../TabLayouts';
+import { DiscoveryCard } from './DiscoveryCard';
+import { OtherNamesSection } from './OtherNamesSection';
+
+function KnownElementsCard({ element }) {
+  const { t } = useTranslation();
+  const year = element.discoveryYear;
+  const knownCount = getElements().filter((other) => isDiscoveredBy(other, year)).length;
+  return (
+    <MiniTableCard element={element} isDimmed={(other) => !isDiscoveredBy(other, year)}>
+      {year < 0
+        ? t('detail.history.knownInAntiquity', { knownCount })
+        : t('detail.history.knownByYear', { knownCount, year })}
+    </MiniTableCard>
+  );
+}
+
+export function HistoryTab({ element }) {
+  const { t, language } = useTranslation();
+  return (
+    <ColumnsTabLayout
+      start={
+        <>
+          <DiscoveryCard element={element} />
+          <KnownElementsCard element={element} />
+        </>
+      }
+      end={
+        <>
+          <Section title={t('detail.history.nameOrigin')}>
+            <Card>
+              <Text>{element.nameOrigin[language]}</Text>
+            </Card>
+          </Section>
+          <OtherNamesSection element={element} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { ROUTES } from '../../../../constants/routes';
+import { RADIUS, SPACING } from '../../../../constants/spacing';
+import {
+  formatAbundance,
+  formatBranch,
+  formatHalfLife,
+  formatNuclideName,
+  formatNuclideSymbol,
+} from '../../../../utils/nuclide/formatNuclide';
+import { Bar } from '../../../components/Bar';
+import { Icon } from '../../../components/Icon';
+import { MISSING_VALUE } from '../../../components/PropertyRow';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { createThemedStyles, useTheme } from '../../../hooks/useTheme';
+import { useTranslation } from '../../../hooks/useTranslation';
+
+// A stable nuclide can list branches that are allowed but have never been observed.
+function formatDecay(isotope, t, language) {
+  if (isotope.halfLifeKind === 'stable' || isotope.branches.length === 0) return null;
+  return isotope.branches.map((branch) => formatBranch(branch, t, language)).join('\u00A0· ');
+}
+
+function describeFields(valuesByKey, t) {
+  return Object.entries(valuesByKey)
+    .filter(([, value]) => value !== null)
+    .map(([key, value]) => t('detail.isotopes.field', { label: t(`nuclide.${key}`), value }));
+}
+
+/** An isotope's half-life, decay and abundance. A press shows it in the nuclide chart. */
+export const IsotopeRow = memo(function IsotopeRow({ isotope, category }) {
+  const styles = useStyles();
+  const theme = useTheme();
+  const navigation = useNavigation();
+  const { t, language } = useTranslation();
+  const { fill, text, strong } = theme.category[category];
+  const { z, massNumber } = isotope;
+
+  const halfLife = formatHalfLife(isotope, t, language);
+  const decay = formatDecay(isotope, t, language);
+  const abundance = formatAbundance(isotope, t, language);
+  const isNatural = abundance !== null;
+  const fields = { halfLife: halfLife ?? t('common.notDetermined'), decay, abundance };
+
+  return (
+    <Touchable
+      label={[formatNuclideName(isotope, t, language), ...describeFields(fields, t)].join('; ')}
+      accessibilityHint={t('detail.isotopes.openChart')}
+      onPress={() => navigation.navigate(ROUTES.nuclideChart, { z, massNumber })}
+      style={styles.row}
+    >
+      <View style={styles.fields}>
+        <View style={[styles.badge, isNatural && { backgroundColor: fill }]}>
+          <Text preset="headline" style={isNatural && { color: text }}>
+            {formatNuclideSymbol(isotope)}
+          </Text>
+        </View>
+        <View style={styles.decay}>
+          <Text preset={isNatural ? 'bodyStrong' : 'body'}>
+            {halfLife ?? `${MISSING_VALUE} ${t('common.notDetermined')}`}
+          </Text>
+          {decay !== null && (
+            <Text preset="caption" color="textSecondary">
+              {decay}
+            </Text>
+          )}
+        </View>
+        {isNatural && (
+          <View style={styles.abundance}>
+            <Text preset="captionStrong" isTabular style={styles.abundanceText}>
+              {abundance}
+            </Text>
+            <Bar fraction={isotope.abundancePct / 100} color={strong} height={4} />
+          </View>
+        )}
+      </View>
+      <Icon name="chevron-forward" size={16} color={theme.outline} />
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles((theme) => ({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  fields: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  badge: {
+    minWidth: 68,
+    alignItems: 'center',
+    padding: 6,
+    borderRadius: RADIUS.md,
+    backgroundColor: theme.background,
+  },
+  decay: { flexGrow: 1, flexShrink: 1, flexBasis: 124 },
+  abundance: { minWidth: 72, marginLeft: 'auto', gap: SPACING.xs },
+  abundanceText: { textAlign: 'right' },
+}));

@@ -1,0 +1,54 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/spacing';
+import { Card } from '../../components/Card';
+import { MiniTable } from '../../components/MiniTable';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../hooks/useTheme';
+import { useDetailLayout } from './useDetailLayout';
+
+const THUMBNAIL_WIDTH = 168;
+// The text goes under the table when less than this is left beside it, at the default text size.
+const MIN_TEXT_WIDTH = 130;
+// Three margins around two columns, and the padding of both cards.
+const TWO_COLUMN_GUTTER_WIDTH = 7 * SPACING.lg;
+
+/**
+ * A thumbnail of the table that marks `element`, with a sentence beside it. Elements for which
+ * `isDimmed(other)` is true lose their colour.
+ */
+export function MiniTableCard({ element, label, isDimmed, children }) {
+  const theme = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const { hasTwoColumns } = useDetailLayout();
+  const columnWidth = (Math.min(width, MAX_CONTENT_WIDTH) - TWO_COLUMN_GUTTER_WIDTH) / 2;
+
+  function getFill(other) {
+    if (other.z === element.z) return theme.text;
+    return isDimmed?.(other) ? theme.surfaceMuted : theme.category[other.category].fill;
+  }
+
+  return (
+    <Card style={styles.card}>
+      <MiniTable
+        width={hasTwoColumns ? Math.floor(columnWidth) : THUMBNAIL_WIDTH}
+        getFill={getFill}
+        label={label}
+      />
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <Text>{children}</Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.lg,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,21 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useWindowClass } from '../../hooks/useWindowClass';
+
+// In points at the default text size; larger text needs proportionally more.
+const MIN_FULL_HEADER_WINDOW_HEIGHT = 660;
+
+/**
+ * Chooses the screen's arrangement. A phone on its side has the header beside the content; a
+ * tablet has two columns; a small phone, or large text, has a lower header.
+ */
+export function useDetailLayout() {
+  const { height, fontScale } = useWindowDimensions();
+  const { isLandscape, isShort, isWide } = useWindowClass();
+  const hasSideHeader = isLandscape && isShort;
+  return {
+    hasSideHeader,
+    hasTwoColumns: isWide && !hasSideHeader,
+    hasCompactHeader: !hasSideHeader && height / fontScale < MIN_FULL_HEADER_WINDOW_HEIGHT,
+  };
+}
