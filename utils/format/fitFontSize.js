@@ -16,9 +16,14 @@ function getCharacterWidth(character) {
   return widthsByCharacter[character];
 }
 
-/** Returns the largest font size up to `maxFontSize` at which `text` fits `maxWidth` (points). */
-export function fitFontSize(text, maxWidth, maxFontSize) {
+/** Returns about how wide `text` is at `fontSize` (points), erring on the wide side. */
+export function estimateTextWidth(text, fontSize) {
   let emWidth = 0;
   for (const character of text) emWidth += getCharacterWidth(character);
-  return Math.min(maxFontSize, maxWidth / emWidth);
+  return emWidth * fontSize;
+}
+
+/** Returns the largest font size up to `maxFontSize` at which `text` fits `maxWidth` (points). */
+export function fitFontSize(text, maxWidth, maxFontSize) {
+  return Math.min(maxFontSize, maxWidth / estimateTextWidth(text, 1));
 }
