@@ -1,0 +1,69 @@
+import { View } from 'react-native';
+
+import { SPACING } from '../../../constants/spacing';
+import { getElement } from '../../../utils/dataset/elements';
+import { getDisplacement } from '../../../utils/reactivity/getDisplacement';
+import { Card } from '../../components/Card';
+import { ElementTile } from '../../components/ElementTile';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
+import { DisplacementResult } from './DisplacementResult';
+
+const TILE_SIZE = 40;
+
+function SelectionPrompt({ entry }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const message = t(entry ? `reactivity.selectSecond.${entry.series}` : 'reactivity.selectTwo');
+  useAnnouncement(entry && message);
+  return (
+    <View style={styles.prompt}>
+      <View style={styles.tiles}>
+        {entry ? (
+          <ElementTile element={getElement(entry.z)} size={TILE_SIZE} />
+        ) : (
+          <View style={styles.emptyTile} />
+        )}
+        <View style={styles.emptyTile} />
+      </View>
+      <Text preset="chip" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+/** Asks for two entries, and then shows which displaces which. */
+export function DisplacementCard({ selectedEntries, onClear }) {
+  const styles = useStyles();
+  const [firstEntry, secondEntry] = selectedEntries;
+  return (
+    <Card testID="displacement-card" style={styles.card}>
+      {secondEntry ? (
+        <DisplacementResult
+          displacement={getDisplacement(firstEntry, secondEntry)}
+          onClear={onClear}
+        />
+      ) : (
+        <SelectionPrompt entry={firstEntry} />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  card: { padding: SPACING.md, gap: SPACING.sm, borderWidth: 1.5, borderColor: theme.accent },
+  prompt: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  tiles: { flexDirection: 'row', gap: SPACING.xs },
+  emptyTile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    borderRadius: 9,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: theme.outline,
+  },
+  message: { flex: 1 },
+}));
