@@ -48,7 +48,7 @@ export function TabBar({ state, navigation, insets, isVertical }) {
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={t(titleKey)}
             onPress={() => selectTab(route)}
-            style={styles.tab}
+            style={[styles.tab, isVertical && styles.sideTab]}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={theme[color]} />
             <Text
@@ -89,6 +89,7 @@ const useStyles = createThemedStyles((theme) => ({
     paddingVertical: 6,
     borderRadius: RADIUS.md,
   },
+  sideTab: { paddingHorizontal: SPACING.sm },
   title: { textAlign: 'center' },
   selectedTitle: { fontWeight: FONT_WEIGHTS.semiBold },
 }));
