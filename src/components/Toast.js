@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,43 +14,67 @@ import { Touchable } from './Touchable';
 // Clears the tab bar and the footer of Element Detail.
 const BOTTOM_OFFSET = 68;
 
-/** Shows the store's toast above every screen, and announces it. */
-export function Toast() {
+function ToastMessage({ toast, onHide }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
-  const { hideToast } = useActions();
-  const toast = useAppStore((state) => state.toast);
-  const message = toast && t(toast.messageKey, toast.params);
+  const actionRef = useRef(null);
+  const [hasKeyboardFocus, setHasKeyboardFocus] = useState(false);
+  const message = t(toast.messageKey, toast.params);
   useAnnouncement(message);
 
   useEffect(() => {
-    if (!toast) return undefined;
-    const durationMs = toast.onAction ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
-    const timer = setTimeout(hideToast, durationMs);
+    if (toast.shouldFocusAction) actionRef.current.focus();
+  }, [toast]);
+
+  useEffect(() => {
+    if (hasKeyboardFocus) return undefined;
+    const timer = setTimeout(onHide, toast.onAction ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast, hideToast]);
+  }, [toast, hasKeyboardFocus, onHide]);
 
   function handleAction() {
-    hideToast();
+    onHide();
     toast.onAction();
   }
 
-  if (!toast) return null;
+  return (
+    <View role="alert" onBlur={() => setHasKeyboardFocus(false)} style={styles.toast}>
+      <Text color="background" style={styles.message}>
+        {message}
+      </Text>
+      {toast.onAction && (
+        <Touchable
+          ref={actionRef}
+          label={t(toast.actionKey)}
+          onPress={handleAction}
+          onKeyboardFocus={() => setHasKeyboardFocus(true)}
+          style={styles.action}
+        >
+          <Text preset="bodyStrong" color="accentMuted">
+            {t(toast.actionKey)}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+/**
+ * Shows the store's toasts above every screen, and announces them. A toast does not time out while
+ * its action has the keyboard focus.
+ */
+export function Toast() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { hideToast, hideActionToast } = useActions();
+  const toast = useAppStore((state) => state.toast);
+  const actionToast = useAppStore((state) => state.actionToast);
+
+  if (!toast && !actionToast) return null;
   return (
     <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <View role="alert" style={styles.toast}>
-        <Text color="background" style={styles.message}>
-          {message}
-        </Text>
-        {toast.onAction && (
-          <Touchable label={t(toast.actionKey)} onPress={handleAction} style={styles.action}>
-            <Text preset="bodyStrong" color="accentMuted">
-              {t(toast.actionKey)}
-            </Text>
-          </Touchable>
-        )}
-      </View>
+      {toast && <ToastMessage toast={toast} onHide={hideToast} />}
+      {actionToast && <ToastMessage toast={actionToast} onHide={hideActionToast} />}
     </View>
   );
 }
@@ -61,16 +85,19 @@ const useStyles = createThemedStyles((theme) => ({
     left: SPACING.lg,
     right: SPACING.lg,
     alignItems: 'center',
+    gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
   toast: {
     maxWidth: '100%',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     borderRadius: RADIUS.control,
     backgroundColor: theme.text,
   },
-  message: { flexShrink: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   action: {
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',

@@ -10,11 +10,15 @@ export async function createAppStore({ storage, defaultLanguage }) {
   const emptyRecords = Object.fromEntries(
     Object.entries(recordTypes).map(([name, { emptyData }]) => [name, emptyData]),
   );
-  const store = createStore(() => ({ ...emptyRecords, toast: null }));
+  const store = createStore(() => ({ ...emptyRecords, toast: null, actionToast: null }));
 
-  /** `toast` is `{messageKey, params?, actionKey?, onAction?}`, with translation keys. */
-  const showToast = (toast) => store.setState({ toast });
+  /**
+   * `toast` is `{messageKey, params?, actionKey?, onAction?, shouldFocusAction?}`, with translation
+   * keys. A toast with an action is kept apart, so that "Couldn't save" and Undo can both show.
+   */
+  const showToast = (toast) => store.setState(toast.onAction ? { actionToast: toast } : { toast });
   const hideToast = () => store.setState({ toast: null });
+  const hideActionToast = () => store.setState({ actionToast: null });
 
   const repository = createRepository({
     storage,
@@ -23,7 +27,12 @@ export async function createAppStore({ storage, defaultLanguage }) {
     onSaveError: () => showToast({ messageKey: 'common.saveFailed' }),
   });
   store.setState({
-    actions: { ...createRecordActions(repository, store.getState), showToast, hideToast },
+    actions: {
+      ...createRecordActions(repository, store.getState),
+      showToast,
+      hideToast,
+      hideActionToast,
+    },
   });
 
   await repository.load();

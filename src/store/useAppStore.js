@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 export const AppStoreContext = createContext(null);
 
-/** Selects from `{settings, favourites, history, attempts, missedElements, toast}`. */
+/** Selects from `{settings, favourites, history, attempts, missedElements, toast, actionToast}`. */
 export function useAppStore(selector) {
   return useStore(use(AppStoreContext), selector);
 }
