@@ -2,6 +2,7 @@ import { DEFAULT_LANGUAGE } from '../../constants/languages';
 import { getElements } from '../dataset/elements';
 import { foldText } from './foldText';
 import { getAcceptedNames } from './getAcceptedNames';
+import { getKeystrokes } from './getKeystrokes';
 
 // Best match first.
 const MATCHERS = [
@@ -11,6 +12,9 @@ const MATCHERS = [
     symbol.startsWith(query) || names.some((name) => name.startsWith(query)),
   ({ names }, query) => names.some((name) => name.includes(query)),
 ];
+
+const HANGUL = /[\u1100-\u11FF가-힣]/;
+const KATAKANA = /[ァ-ヶ]/;
 
 const searchIndexesByLanguage = {};
 
@@ -23,6 +27,14 @@ function getSearchIndex(language) {
   return searchIndexesByLanguage[language];
 }
 
+/** Reads `foldedQuery` as Korean or Japanese text that an input method is still composing. */
+function findCompositionMatches(foldedQuery, language) {
+  const queryKeystrokes = getKeystrokes(foldedQuery);
+  return getSearchIndex(language)
+    .filter(({ names }) => names.some((name) => getKeystrokes(name).startsWith(queryKeystrokes)))
+    .map(({ element }) => element);
+}
+
 function findMatches(foldedQuery, language) {
   if (foldedQuery === '') return getElements();
   if (/^\d+$/.test(foldedQuery)) return getElements().filter(({ z }) => z === Number(foldedQuery));
@@ -32,7 +44,12 @@ function findMatches(foldedQuery, language) {
     const rank = MATCHERS.findIndex((isMatch) => isMatch(entry, foldedQuery));
     if (rank !== -1) matchesByRank[rank].push(entry.element);
   }
-  return matchesByRank.flat();
+  const matches = matchesByRank.flat();
+  // Kana count as unfinished only when nothing matches, or else ハ would find every バ.
+  const isComposing =
+    HANGUL.test(foldedQuery) || (KATAKANA.test(foldedQuery) && matches.length === 0);
+  if (!isComposing) return matches;
+  return [...new Set([...matches, ...findCompositionMatches(foldedQuery, language)])];
 }
 
 /**
