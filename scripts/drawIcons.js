@@ -17,6 +17,7 @@ const ICONS = [
   { fileName: 'adaptive-foreground.png', size: 1024, tileScale: 0.56 },
   { fileName: 'adaptive-monochrome.png', size: 1024, tileScale: 0.56, singleColor: '#FFFFFF' },
   { fileName: 'splash.png', size: 768, tileScale: 0.68, fill: background, radius: 23 },
+  { fileName: 'about.png', size: 240, tileScale: 1, fill: background },
   { fileName: 'favicon.png', size: 64, tileScale: 1, fill: background, radius: 23 },
 ];
 

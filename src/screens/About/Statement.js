@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../../constants/spacing';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../hooks/useTheme';
+
+/** A ListCard row with an icon, a heading and a paragraph. */
+export function Statement({ icon, title, text }) {
+  const { accent } = useTheme();
+  return (
+    <View style={styles.statement}>
+      <View style={styles.heading}>
+        <Icon name={icon} size={20} color={accent} />
+        <Text role="heading" aria-level={2} preset="bodyStrong" style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      <Text color="textSecondary">{text}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  statement: { gap: SPACING.xs, padding: SPACING.lg },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+});
