@@ -8,10 +8,10 @@ const LABEL_LENGTH = 40;
 
 /**
  * A pinned scale beside a ZoomableView that follows its camera. `axis` is 'x' or 'y', and each of
- * `ticks` is `{label, position}` with the position in content coordinates.
+ * `ticks` is `{label, position, isEmphasized?}` with the position in content coordinates.
  */
 export function Ruler({ zoom, axis, ticks, thickness, fontSize }) {
-  const { textSecondary } = useTheme();
+  const { accent, textSecondary } = useTheme();
   const { bounds } = zoom;
   const isHorizontal = axis === 'x';
   const contentLength = isHorizontal ? bounds.contentWidth : bounds.contentHeight;
@@ -40,11 +40,12 @@ export function Ruler({ zoom, axis, ticks, thickness, fontSize }) {
   return (
     <View aria-hidden style={[styles.frame, frameStyle]}>
       <Animated.View style={[styles.track, trackStyle]}>
-        {ticks.map(({ label, position }) => (
+        {ticks.map(({ label, position, isEmphasized }) => (
           <GraphicText
             key={label}
             size={fontSize}
-            color={textSecondary}
+            weight={isEmphasized ? 'bold' : 'regular'}
+            color={isEmphasized ? accent : textSecondary}
             style={getLabelStyle(position)}
           >
             {label}
