@@ -26,3 +26,9 @@ export function getDecayChain(firstNuclide) {
   }
   return { steps, ending: getEnding(steps[steps.length - 1]), unknownDaughter: daughter };
 }
+
+/** Returns the `{z, n}` of every nuclide of a chain, in order, an undiscovered last one included. */
+export function getChainCells({ steps, unknownDaughter }) {
+  const members = [...steps.map((step) => step.nuclide), unknownDaughter].filter(Boolean);
+  return members.map(({ z, massNumber }) => ({ z, n: massNumber - z }));
+}

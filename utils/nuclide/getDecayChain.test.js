@@ -1,6 +1,6 @@
 import { getNuclide, getNuclides } from '../dataset/nuclides';
 import { getDaughter } from './getDaughter';
-import { getDecayChain } from './getDecayChain';
+import { getChainCells, getDecayChain } from './getDecayChain';
 
 const MAX_STEP_COUNT = 30;
 
@@ -60,4 +60,11 @@ describe('getDecayChain', () => {
   test('the chain of every nuclide terminates', () => {
     expect(getNuclides().filter((nuclide) => !hasFiniteChain(nuclide))).toEqual([]);
   });
+});
+
+test('getChainCells ends at the cell of an undiscovered daughter', () => {
+  expect(getChainCells(getDecayChain(getNuclide(99, 241)))).toEqual([
+    { z: 99, n: 142 },
+    { z: 97, n: 140 },
+  ]);
 });
