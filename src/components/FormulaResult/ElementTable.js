@@ -1,0 +1,133 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { MIN_TARGET_SIZE, SPACING } from '../../../constants/spacing';
+import { MAX_FONT_SCALE, TEXT_PRESETS } from '../../../constants/typography';
+import { estimateTextWidth } from '../../../utils/format/fitFontSize';
+import { useOpenElement } from '../../hooks/useOpenElement';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+const MIN_NAME_WIDTH = 112;
+
+function getColumnWidth(title, values) {
+  // Tabular figures all have the width of a zero.
+  const longestValue = '0'.repeat(Math.max(...values.map(({ length }) => length)));
+  return Math.max(
+    estimateTextWidth(title, TEXT_PRESETS.caption.fontSize),
+    estimateTextWidth(longestValue, TEXT_PRESETS.body.fontSize),
+  );
+}
+
+/**
+ * A table with a row for each element, which opens its details. `rows` is
+ * `[{z?, label, leading, name, values}]`, with a text in `values` for each of `columnTitles`. Where the
+ * width or the text size leaves no room, the values move to a line below the name.
+ */
+export function ElementTable({ columnTitles, rows, strongColumnIndexes }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const openElement = useOpenElement();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const nameStyle = [styles.name, { minWidth: MIN_NAME_WIDTH * fontScale }];
+  const cellStyles = columnTitles.map((title, index) => {
+    const values = rows.map((row) => row.values[index]);
+    return [styles.cell, { minWidth: getColumnWidth(title, values) * fontScale }];
+  });
+
+  function renderCells({ leading, name, values }) {
+    return (
+      <>
+        <View style={nameStyle}>
+          {leading}
+          <Text preset="chip" color="textSecondary" style={styles.nameText}>
+            {name}
+          </Text>
+        </View>
+        <View style={styles.values}>
+          {values.map((value, index) => (
+            <Text
+              key={index}
+              isTabular
+              preset={strongColumnIndexes.includes(index) ? 'bodyStrong' : 'body'}
+              style={cellStyles[index]}
+            >
+              {value}
+            </Text>
+          ))}
+        </View>
+      </>
+    );
+  }
+
+  return (
+    <View style={styles.table}>
+      {/* Each row's label names its values, so a screen reader skips the titles. */}
+      <View aria-hidden style={[styles.line, styles.header]}>
+        <Text preset="caption" color="textSecondary" style={nameStyle}>
+          {t('formula.element')}
+        </Text>
+        <View style={styles.values}>
+          {columnTitles.map((title, index) => (
+            <Text key={title} preset="caption" color="textSecondary" style={cellStyles[index]}>
+              {title}
+            </Text>
+          ))}
+        </View>
+      </View>
+      {rows.map((row) =>
+        row.z ? (
+          <Touchable
+            key={row.name}
+            label={row.label}
+            onPress={() => openElement(row.z)}
+            style={[styles.line, styles.row]}
+          >
+            {renderCells(row)}
+          </Touchable>
+        ) : (
+          <View
+            key={row.name}
+            accessible
+            role="group"
+            aria-label={row.label}
+            style={[styles.line, styles.row]}
+          >
+            {renderCells(row)}
+          </View>
+        ),
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  // The last row's own padding stands in for part of the card's.
+  table: { marginBottom: -SPACING.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACING.xs,
+  },
+  header: { paddingBottom: SPACING.sm },
+  row: {
+    minHeight: MIN_TARGET_SIZE + SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: theme.separator,
+  },
+  name: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  nameText: { flexShrink: 1 },
+  values: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  cell: { textAlign: 'right' },
+}));

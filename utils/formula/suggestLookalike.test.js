@@ -1,0 +1,20 @@
+import { suggestLookalike } from './suggestLookalike';
+
+test.each([
+  ['H20', 'H2O'],
+  ['H20(l)', 'H2O(l)'],
+  ['CuSO4·5H20', 'CuSO4·5H2O'],
+  ['[Cu(H20)4]SO4·H20', '[Cu(H2O)4]SO4·H2O'],
+  ['NaCI', 'NaCl'],
+  ['CCI4', 'CCl4'],
+  ['MgCI2·6H20', 'MgCl2·6H2O'],
+])('%s may be %s', (formula, expectedFormula) => {
+  expect(suggestLookalike(formula)).toBe(expectedFormula);
+});
+
+test.each(['H2O', 'NaCl', 'C9H20', 'H200', 'C60', 'CI4', 'CH3I', 'CIr'])(
+  '%s has no lookalike',
+  (formula) => {
+    expect(suggestLookalike(formula)).toBeNull();
+  },
+);
