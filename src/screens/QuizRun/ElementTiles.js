@@ -34,12 +34,11 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
     gap: 0,
     padding: SPACING.sm,
   },
   item: {
-    minWidth: '25%',
+    minWidth: '33.3%',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,

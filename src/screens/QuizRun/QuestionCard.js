@@ -14,7 +14,7 @@ import { SymbolTile } from './SymbolTile';
 const MIN_STACKED_HEIGHT = 220;
 const STACKED_TEXT_HEIGHT = 120;
 const MIN_TILE_SIZE = 56;
-const MAX_COMPACT_TILE_SIZE = 88;
+const MAX_COMPACT_TILE_SIZE = 104;
 const MAX_TILE_SIZE = 208;
 
 function getTileSize(availableHeight, isCompact) {
