@@ -12,17 +12,21 @@ const LABELED_WAVELENGTHS_NM = [400, 450, 500, 550, 600, 650, 700];
 const TICK_HEIGHT = 7;
 const LABEL_WIDTH = 48;
 
-/** Goes under a Spectrum: a tick for each line of element `z`, however faint, and the scale in nm. */
+/**
+ * Goes under a Spectrum: a tick for each line of element `z`, however faint, and the scale in nm.
+ * Without `z` it is the scale alone, for several spectra.
+ */
 export const WavelengthAxis = memo(function WavelengthAxis({ z, fontSize = 11 }) {
   const { textSecondary } = useTheme();
   const [size, handleLayout] = useLayoutSize();
+  const lines = z === undefined ? [] : getVisibleLines(z);
   const getTickPath = ({ wavelengthNm }) =>
     `M${getBandFraction(wavelengthNm) * size.width} 0v${TICK_HEIGHT}`;
 
   return (
     <View aria-hidden onLayout={handleLayout} style={styles.axis}>
       <Svg width="100%" height={TICK_HEIGHT}>
-        {size && <Path d={getVisibleLines(z).map(getTickPath).join('')} stroke={textSecondary} />}
+        {size && <Path d={lines.map(getTickPath).join('')} stroke={textSecondary} />}
       </Svg>
       <View>
         {LABELED_WAVELENGTHS_NM.map((wavelengthNm) => (
