@@ -27,6 +27,13 @@ function getComparedNames() {
 }
 
 describe('the selection', () => {
+  test('starts with the element of Element Detail', async () => {
+    await renderApp();
+    await pressButton(/^Iron, 26/);
+    await pressButton(/^Compare/);
+    expect(getComparedNames()).toEqual(['Iron']);
+  });
+
   test('starts with an element from the picker', async () => {
     await renderComparison();
     await pressButton('Choose an element');
