@@ -21,17 +21,21 @@ export const ElementRow = memo(function ElementRow({ element, onSelect, style })
       style={[styles.row, style]}
     >
       <ElementTile element={element} size={46} />
-      <View style={styles.names}>
-        <Text preset="headline">{element.names[language]}</Text>
+      <View style={styles.texts}>
+        <View style={styles.nameLine}>
+          <Text preset="headline" style={styles.name}>
+            {element.names[language]}
+          </Text>
+          <Text isTabular color="textSecondary">
+            {formatAtomicMass(element, language)}
+          </Text>
+        </View>
         <View style={[styles.chip, { backgroundColor: fill }]}>
           <Text preset="micro" style={{ color: text }}>
             {getCategoryLabel(element, t)}
           </Text>
         </View>
       </View>
-      <Text isTabular color="textSecondary">
-        {formatAtomicMass(element, language)}
-      </Text>
     </Touchable>
   );
 });
@@ -44,8 +48,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
   },
-  names: { flex: 1, alignItems: 'flex-start', gap: 3 },
+  texts: { flex: 1, gap: 3 },
+  // The mass moves under a long name, which would otherwise break mid-word.
+  nameLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  name: { flexShrink: 1 },
   chip: {
+    alignSelf: 'flex-start',
     maxWidth: '100%',
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,
