@@ -89,7 +89,8 @@ const useStyles = createThemedStyles((theme) => ({
     pointerEvents: 'box-none',
   },
   toast: {
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: 420,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
