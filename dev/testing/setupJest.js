@@ -13,6 +13,9 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+// The preset has no app config.
+jest.mock('expo-constants', () => ({ expoConfig: require('../../app.json').expo }));
+
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
 jest.mock('react-native-safe-area-context', () => ({

@@ -41,6 +41,7 @@ export const SCENES = [
     },
   },
   { name: 'search-no-matches', show: (app) => enterQuery(app, '119') },
-  { name: 'search-chinese-104-111', show: (app) => showChineseNames(app, 111) },
-  { name: 'search-chinese-112-118', show: (app) => showChineseNames(app, 118) },
+  { name: 'search-chinese-104-108', show: (app) => showChineseNames(app, 108) },
+  { name: 'search-chinese-109-113', show: (app) => showChineseNames(app, 113) },
+  { name: 'search-chinese-114-118', show: (app) => showChineseNames(app, 118) },
 ];

@@ -8,19 +8,20 @@ import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 
+const APP_NAME = 'Lantha';
 const ICON_SIZE = 76;
 
 /** The app's icon, name and version, and what the name means. */
 export function AppIdentity() {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { name, version } = Constants.expoConfig;
+  const { version } = Constants.expoConfig;
   return (
     <Card>
       <View style={styles.row}>
         <Image aria-hidden alt="" source={appIcon} style={styles.icon} />
         <View>
-          <Text preset="largeTitle">{name}</Text>
+          <Text preset="largeTitle">{APP_NAME}</Text>
           <Text color="textSecondary">{t('about.version', { version })}</Text>
         </View>
       </View>

@@ -96,10 +96,15 @@ export function SearchScreen() {
 }
 
 const styles = StyleSheet.create({
-  form: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  form: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingBottom: SPACING.xs,
+  },
   compactForm: { paddingTop: SPACING.sm },
   field: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
-  line: { flexDirection: 'row', alignItems: 'center', paddingBottom: SPACING.xs },
+  line: { flexDirection: 'row', alignItems: 'center' },
   lineField: { flex: 2, marginLeft: SPACING.lg },
   lineFilters: { flex: 3 },
 });
