@@ -38,30 +38,33 @@ function ExampleRow({ example, onSelect }) {
 export function EmptyComparison({ onChoose, onSelectExample }) {
   const { t } = useTranslation();
   return (
-    <Columns
-      start={
-        <EmptyState
-          elements={['V', 'S'].map(getElementBySymbol)}
-          title={t('compare.emptyTitle')}
-          message={t('compare.emptyMessage')}
-          actionTitle={t('common.chooseElement')}
-          onAction={onChoose}
-        />
-      }
-      end={
-        <Section title={t('compare.examples')}>
-          <ListCard>
-            {EXAMPLE_COMPARISONS.map((example) => (
-              <ExampleRow key={example.id} example={example} onSelect={onSelectExample} />
-            ))}
-          </ListCard>
-        </Section>
-      }
-    />
+    <View style={styles.container}>
+      <Columns
+        start={
+          <EmptyState
+            elements={['V', 'S'].map(getElementBySymbol)}
+            title={t('compare.emptyTitle')}
+            message={t('compare.emptyMessage')}
+            actionTitle={t('common.chooseElement')}
+            onAction={onChoose}
+          />
+        }
+        end={
+          <Section title={t('compare.examples')}>
+            <ListCard>
+              {EXAMPLE_COMPARISONS.map((example) => (
+                <ExampleRow key={example.id} example={example} onSelect={onSelectExample} />
+              ))}
+            </ListCard>
+          </Section>
+        }
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
+import { useWindowClass } from '../../hooks/useWindowClass';
 
 const APPEARANCES = {
   open: { color: 'text' },
@@ -28,13 +29,18 @@ function Choice({ element, status, onPress }) {
   const { t, language } = useTranslation();
   const { color, icon } = APPEARANCES[status];
   const name = element.names[language];
+  const { isWide, isShort } = useWindowClass();
   const isOpen = status === 'open';
   return (
     <Touchable
       label={isOpen ? name : t(`quiz.choiceLabel.${status}`, { name })}
       testID="quiz-choice"
       onPress={onPress}
-      style={[styles.choice, icon && { borderColor: theme[color] }]}
+      style={[
+        styles.choice,
+        isWide && !isShort && styles.tallChoice,
+        icon && { borderColor: theme[color] },
+      ]}
     >
       <Text preset="headline" color={color} style={styles.name}>
         {name}
@@ -96,6 +102,7 @@ const useStyles = createThemedStyles((theme) => ({
     borderColor: theme.separator,
     backgroundColor: theme.surface,
   },
+  tallChoice: { minHeight: 80, paddingHorizontal: SPACING.xl },
   name: { flex: 1 },
   symbol: { minWidth: 26, textAlign: 'right' },
   button: { marginTop: SPACING.xs },

@@ -22,7 +22,7 @@ const FIELD_HEIGHT = 60;
 export function QuestionView({ run, onAnswer, onNext }) {
   const { t } = useTranslation();
   const { isWide } = useWindowClass();
-  const window = useWindowDimensions();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   // The viewport ends at the keyboard, so the card shrinks to stay in view above the field.
   const [viewportSize, handleLayout] = useLayoutSize();
   const scrollRef = useRef(null);
@@ -36,7 +36,8 @@ export function QuestionView({ run, onAnswer, onNext }) {
 
   const controlsHeight = choices ? CHOICES_HEIGHT : FIELD_HEIGHT;
   const reservedHeight = PROGRESS_HEIGHT + (isWide ? 0 : controlsHeight);
-  const cardHeight = (viewportSize ?? window).height - reservedHeight;
+  const cardHeight =
+    (viewportSize?.height ?? windowHeight) - reservedHeight * Math.max(1, fontScale);
   const isLastQuestion = questionIndex === questions.length - 1;
   const nextTitle = t(isLastQuestion ? 'quiz.finish' : 'quiz.next');
   const answerProps = { answer, nextTitle, onAnswer, onNext };

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../../constants/spacing';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Columns } from '../../components/Columns';
 import { Icon } from '../../components/Icon';
 import { ScreenScrollView } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -13,6 +12,11 @@ import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { ScoreRing } from './ScoreRing';
+
+function getRingSize(isShort, isWide) {
+  if (isShort) return 104;
+  return isWide ? 260 : 152;
+}
 
 /**
  * The end of a run. `ring` is `{score, total, label}`, `badge` an optional achievement and `action`
@@ -23,12 +27,12 @@ export function SummaryLayout({ ring, title, details, badge, action, children })
   const theme = useTheme();
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { isShort } = useWindowClass();
+  const { isShort, isWide } = useWindowClass();
   useAnnouncement([title, ring.label, badge].filter(Boolean).join('. '));
 
   const scoreCard = (
-    <Card style={[styles.card, isShort && styles.shortCard]}>
-      <ScoreRing {...ring} size={isShort ? 104 : 152} />
+    <Card style={[styles.card, isWide && styles.column, isShort && styles.shortCard]}>
+      <ScoreRing {...ring} size={getRingSize(isShort, isWide)} />
       <View style={styles.texts}>
         <Text role="heading" aria-level={2} preset="title" style={styles.centeredText}>
           {title}
@@ -50,8 +54,11 @@ export function SummaryLayout({ ring, title, details, badge, action, children })
 
   return (
     <>
-      <ScreenScrollView>
-        <Columns start={scoreCard} end={children} />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <View style={[styles.layout, isWide && styles.wideLayout]}>
+          {scoreCard}
+          <View style={isWide && [styles.column, styles.wideElements]}>{children}</View>
+        </View>
       </ScreenScrollView>
       <View style={styles.footer}>
         <Button
@@ -67,7 +74,17 @@ export function SummaryLayout({ ring, title, details, badge, action, children })
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  card: { alignItems: 'center', paddingVertical: SPACING.xl },
+  content: { paddingBottom: SPACING.sm },
+  layout: { flexGrow: 1, gap: SPACING.lg },
+  wideLayout: { flexDirection: 'row' },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  wideElements: { justifyContent: 'center' },
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACING.xl,
+  },
   shortCard: { paddingVertical: SPACING.md, gap: SPACING.sm },
   texts: { alignItems: 'center', gap: SPACING.xs },
   centeredText: { textAlign: 'center' },

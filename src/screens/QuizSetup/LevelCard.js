@@ -1,7 +1,7 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CHOICE_COUNT, LEVEL_RULES, QUESTION_COUNT } from '../../../constants/quiz';
-import { RADIUS, SPACING } from '../../../constants/spacing';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../../constants/spacing';
 import { Icon } from '../../components/Icon';
 import { MiniTable } from '../../components/MiniTable';
 import { Text } from '../../components/Text';
@@ -11,13 +11,19 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { useWindowClass } from '../../hooks/useWindowClass';
 
 const TABLE_WIDTH = 76;
+const TABLET_TABLE_WIDTH_RATIO = 0.2;
 
 /** A level to choose: its elements on the table, its rules and its best score (null for none). */
 export function LevelCard({ level, bestScore, isSelected, onPress }) {
   const styles = useStyles();
   const theme = useTheme();
   const { t } = useTranslation();
-  const { isShort } = useWindowClass();
+  const { isShort, isWide } = useWindowClass();
+  const { width } = useWindowDimensions();
+  const tableWidth =
+    isWide && !isShort
+      ? Math.min(width, MAX_CONTENT_WIDTH) * TABLET_TABLE_WIDTH_RATIO
+      : TABLE_WIDTH;
   const { maxZ, isTyped } = LEVEL_RULES[level];
   const name = t(`quiz.level.${level}`);
   const rules = t(isTyped ? 'quiz.typedRules' : 'quiz.choiceRules', {
@@ -56,7 +62,7 @@ export function LevelCard({ level, bestScore, isSelected, onPress }) {
             {best}
           </Text>
         </View>
-        <MiniTable width={TABLE_WIDTH} getFill={getFill} />
+        <MiniTable width={tableWidth} getFill={getFill} />
       </View>
     </Touchable>
   );
