@@ -1,4 +1,5 @@
 import { getSpectralLines } from '../dataset/spectralLines';
+import { getStrongestLines } from './selectLines';
 
 const BAND_ORDER = ['visible', 'ultraviolet', 'infrared'];
 
@@ -7,10 +8,7 @@ const BAND_ORDER = ['visible', 'ultraviolet', 'infrared'];
  * and in each band the strongest line first.
  */
 export function rankLinesByBand(z) {
-  const rankedLines = [...getSpectralLines(z)].sort(
-    (first, second) =>
-      second.relIntensity - first.relIntensity || first.wavelengthNm - second.wavelengthNm,
-  );
+  const rankedLines = getStrongestLines(getSpectralLines(z), Infinity);
   return BAND_ORDER.map((band) => ({
     band,
     lines: rankedLines.filter((line) => line.band === band),

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getElement } from '../../../utils/dataset/elements';
@@ -47,7 +47,6 @@ export function ElementDetailScreen({ navigation, route }) {
 
   const TabContent = TAB_COMPONENTS[tabId];
   const pager = <ElementPager element={element} onSelect={showElement} />;
-  const sideInsets = { paddingRight: insets.right };
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -56,7 +55,7 @@ export function ElementDetailScreen({ navigation, route }) {
           <DetailHeader element={element}>{hasSideHeader && pager}</DetailHeader>
           <View style={styles.body}>
             <DetailTabs tabIds={TAB_IDS} selectedId={tabId} onSelect={setTabId} />
-            <Animated.View style={[styles.fill, sideInsets, contentStyle]}>
+            <Animated.View style={[styles.fill, { paddingRight: insets.right }, contentStyle]}>
               <TabContent element={element} />
             </Animated.View>
             {!hasSideHeader && pager}

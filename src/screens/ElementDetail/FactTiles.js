@@ -13,7 +13,9 @@ export function FactTiles({ facts }) {
     <View style={styles.row}>
       {facts.map(({ label, value }) => (
         <Card key={label} accessible style={styles.tile}>
-          <Text preset="headline">{value ?? MISSING_VALUE}</Text>
+          <Text preset="title" style={styles.value}>
+            {value ?? MISSING_VALUE}
+          </Text>
           {value === null && (
             <Text preset="micro" color="textSecondary">
               {t('common.notDetermined')}
@@ -30,6 +32,7 @@ export function FactTiles({ facts }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  value: { fontSize: 19, lineHeight: 24 },
   tile: {
     flexGrow: 1,
     minWidth: '20%',

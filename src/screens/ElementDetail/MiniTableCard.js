@@ -14,25 +14,25 @@ const MIN_TEXT_WIDTH = 130;
 const TWO_COLUMN_GUTTER_WIDTH = 7 * SPACING.lg;
 
 /**
- * A thumbnail of the table that marks `element`, with a sentence beside it. Elements for which
- * `isDimmed(other)` is true lose their colour.
+ * A thumbnail of the table that marks `element`, with a sentence beside it. `getFill(other)`
+ * colours the other elements.
  */
-export function MiniTableCard({ element, label, isDimmed, children }) {
+export function MiniTableCard({ element, label, getFill, children }) {
   const theme = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const { hasTwoColumns } = useDetailLayout();
   const columnWidth = (Math.min(width, MAX_CONTENT_WIDTH) - TWO_COLUMN_GUTTER_WIDTH) / 2;
 
-  function getFill(other) {
+  function getMarkedFill(other) {
     if (other.z === element.z) return theme.text;
-    return isDimmed?.(other) ? theme.surfaceMuted : theme.category[other.category].fill;
+    return getFill(other);
   }
 
   return (
     <Card style={styles.card}>
       <MiniTable
         width={hasTwoColumns ? Math.floor(columnWidth) : THUMBNAIL_WIDTH}
-        getFill={getFill}
+        getFill={getMarkedFill}
         label={label}
       />
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>

@@ -17,7 +17,7 @@ export function EmissionSection({ z, hasLines }) {
     <Section title={t('detail.electrons.emissionLines')}>
       <Card>
         <View>
-          <Spectrum z={z} style={styles.spectrum} />
+          <Spectrum z={z} hasGlow style={styles.spectrum} />
           <WavelengthAxis z={z} />
         </View>
         {hasLines && (

@@ -2,15 +2,17 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../../constants/spacing';
-import { formatNumber } from '../../../../utils/format/formatNumber';
 import { convertWavelengthToColor } from '../../../../utils/spectrum/convertWavelengthToColor';
+import {
+  describeLine,
+  formatIntensity,
+  formatWavelength,
+} from '../../../../utils/spectrum/formatLine';
 import { Bar } from '../../../components/Bar';
 import { Swatch } from '../../../components/Swatch';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../hooks/useTheme';
 import { useTranslation } from '../../../hooks/useTranslation';
-
-const INTENSITY_DIGIT_COUNT = 2;
 
 /** A line's colour, wavelength and relative intensity. A line that cannot be seen is grey. */
 export const SpectralLineRow = memo(function SpectralLineRow({ line }) {
@@ -18,13 +20,12 @@ export const SpectralLineRow = memo(function SpectralLineRow({ line }) {
   const { t, language } = useTranslation();
   const { wavelengthNm, relIntensity, band, isIonized } = line;
   const color = band === 'visible' ? convertWavelengthToColor(wavelengthNm) : theme.outline;
-  const intensity = formatNumber(relIntensity * 100, language, INTENSITY_DIGIT_COUNT);
 
   return (
-    <View accessible style={styles.row}>
+    <View accessible role="img" aria-label={describeLine(line, t, language)} style={styles.row}>
       <Swatch fill={color} />
       <View style={styles.wavelength}>
-        <Text isTabular>{`${formatNumber(wavelengthNm, language)}\u00A0nm`}</Text>
+        <Text isTabular>{formatWavelength(line, language)}</Text>
         {isIonized && (
           <Text preset="caption" color="textSecondary">
             {t('spectrum.ionized')}
@@ -33,7 +34,7 @@ export const SpectralLineRow = memo(function SpectralLineRow({ line }) {
       </View>
       <Bar fraction={relIntensity} color={color} height={6} style={styles.bar} />
       <Text preset="bodyStrong" isTabular style={styles.intensity}>
-        {t('common.percent', { value: intensity })}
+        {formatIntensity(line, t, language)}
       </Text>
     </View>
   );

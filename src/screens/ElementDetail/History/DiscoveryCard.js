@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { getInstitutes } from '../../../../utils/element/getInstitutes';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { useTranslation } from '../../../hooks/useTranslation';
@@ -29,6 +30,11 @@ export function DiscoveryCard({ element }) {
           {element.discoverer}
         </Field>
       )}
+      {getInstitutes(element).map(({ abbreviation, name }) => (
+        <Field key={abbreviation} label={abbreviation} preset="body">
+          {name}
+        </Field>
+      ))}
     </Card>
   );
 }

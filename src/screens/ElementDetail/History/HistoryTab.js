@@ -3,6 +3,7 @@ import { isDiscoveredBy } from '../../../../utils/element/isDiscoveredBy';
 import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
+import { useTheme } from '../../../hooks/useTheme';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { MiniTableCard } from '../MiniTableCard';
 import { ColumnsTabLayout } from '../TabLayouts';
@@ -10,11 +11,14 @@ import { DiscoveryCard } from './DiscoveryCard';
 import { OtherNamesSection } from './OtherNamesSection';
 
 function KnownElementsCard({ element }) {
+  const theme = useTheme();
   const { t } = useTranslation();
+  const knownFill = theme.category[element.category].strong;
   const year = element.discoveryYear;
   const knownCount = getElements().filter((other) => isDiscoveredBy(other, year)).length;
+  const getFill = (other) => (isDiscoveredBy(other, year) ? knownFill : theme.surfaceMuted);
   return (
-    <MiniTableCard element={element} isDimmed={(other) => !isDiscoveredBy(other, year)}>
+    <MiniTableCard element={element} getFill={getFill}>
       {year < 0
         ? t('detail.history.knownInAntiquity', { knownCount })
         : t('detail.history.knownByYear', { knownCount, year })}

@@ -1,10 +1,16 @@
 import { formatAtomicMass } from '../../../../utils/format/formatAtomicMass';
 import { formatDecimalText } from '../../../../utils/format/formatNumber';
+import { hasLongestHalfLife } from '../../../../utils/nuclide/hasLongestHalfLife';
 import { PropertyRow } from '../../../components/PropertyRow';
 import { useTranslation } from '../../../hooks/useTranslation';
 
-function getNote({ massIsBracketed, massIntervalText }, t, language) {
-  if (massIsBracketed) return t('detail.overview.bracketedMass');
+function getNote({ z, atomicMass, massIsBracketed, massIntervalText }, t, language) {
+  if (massIsBracketed) {
+    // For a few superheavy elements the nuclide table gives another isotope a longer half-life.
+    return hasLongestHalfLife(z, atomicMass)
+      ? t('detail.overview.bracketedMass')
+      : t('detail.overview.conventionalMass');
+  }
   if (massIntervalText === null) return null;
   const [min, max] = massIntervalText.map((text) => formatDecimalText(text, language));
   return t('detail.overview.massInterval', { min, max });

@@ -4,6 +4,7 @@ import { getStateAtTemperature } from '../../../../utils/element/getStateAtTempe
 import { getCategoryLabel } from '../../../../utils/i18n/elementLabels';
 import { ListCard } from '../../../components/Card';
 import { PropertyRow } from '../../../components/PropertyRow';
+import { useTheme } from '../../../hooks/useTheme';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { ElectronConfigRow } from '../ElectronConfigRow';
 import { FactTiles } from '../FactTiles';
@@ -32,6 +33,7 @@ function describePosition({ period, group }, t) {
 }
 
 export function OverviewTab({ element }) {
+  const theme = useTheme();
   const { t, language } = useTranslation();
   return (
     <ColumnsTabLayout
@@ -48,7 +50,11 @@ export function OverviewTab({ element }) {
         </>
       }
       end={
-        <MiniTableCard element={element} label={describePosition(element, t)}>
+        <MiniTableCard
+          element={element}
+          label={describePosition(element, t)}
+          getFill={(other) => theme.category[other.category].fill}
+        >
           {element.use[language]}
         </MiniTableCard>
       }

@@ -24,6 +24,12 @@ export function PhysicalSection({ element }) {
   return (
     <Section title={t('detail.properties.physical')}>
       <ListCard>
+        <NumericRow
+          element={element}
+          property="density"
+          note={isGas ? t('detail.properties.gasConditions') : null}
+          hasBar
+        />
         {ranges.length > 0 && <PhaseScale ranges={ranges} color={strong} />}
         {transitions.map((property) => (
           <NumericRow
@@ -34,12 +40,6 @@ export function PhysicalSection({ element }) {
             missingNote={isMissingValueNote ? phaseNote : null}
           />
         ))}
-        <NumericRow
-          element={element}
-          property="density"
-          note={isGas ? t('detail.properties.gasConditions') : null}
-          hasBar
-        />
       </ListCard>
       {phaseNote !== null && !isMissingValueNote && <Footnote>{phaseNote}</Footnote>}
     </Section>

@@ -60,6 +60,7 @@ function SizeSection({ element }) {
           hasBar
         />
       </ListCard>
+      <Footnote>{t('detail.properties.barNote')}</Footnote>
     </Section>
   );
 }
@@ -100,7 +101,6 @@ export function PropertiesTab({ element }) {
           <SizeSection element={element} />
           {element.ionizationEnergies.length > 1 && <IonizationChart element={element} />}
           <MaterialSection element={element} />
-          <Footnote>{t('detail.properties.barNote')}</Footnote>
         </>
       }
     />
