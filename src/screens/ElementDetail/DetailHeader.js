@@ -56,7 +56,11 @@ export function DetailHeader({ element, children }) {
         <ElementIdentity element={element} style={hasTwoColumns && styles.column} />
         <Spectrum
           z={element.z}
-          style={[hasCompactHeader && styles.compactSpectrum, hasTwoColumns && styles.wideSpectrum]}
+          style={[
+            hasCompactHeader && styles.compactSpectrum,
+            hasSideHeader && styles.sideSpectrum,
+            hasTwoColumns && styles.wideSpectrum,
+          ]}
         />
       </View>
       {children}
@@ -69,9 +73,10 @@ const styles = StyleSheet.create({
   firstAction: { marginLeft: 'auto' },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   compactContent: { gap: SPACING.xs, paddingBottom: SPACING.md },
-  sideContent: { flex: 1, justifyContent: 'space-between', paddingBottom: SPACING.sm },
+  sideContent: { flex: 1, justifyContent: 'space-between', paddingBottom: SPACING.xs },
   wideContent: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.lg },
   column: { flex: 1 },
   compactSpectrum: { minHeight: 24 },
+  sideSpectrum: { flex: 1, maxHeight: 88 },
   wideSpectrum: { flex: 1, minHeight: 72 },
 });

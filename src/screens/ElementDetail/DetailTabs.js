@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TARGET_SIZE, SPACING } from '../../../constants/spacing';
@@ -11,10 +11,14 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useDetailLayout } from './useDetailLayout';
 
+// The widest padding at which the English titles fit a 390-point screen.
+const TAB_PADDING = 7;
+
 /** The row of tabs. Where it is too wide it scrolls, and keeps the selected tab in the centre. */
 export function DetailTabs({ tabIds, selectedId, onSelect }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const { t } = useTranslation();
   const { hasSideHeader } = useDetailLayout();
   const isMotionReduced = useReducedMotion();
@@ -59,7 +63,7 @@ export function DetailTabs({ tabIds, selectedId, onSelect }) {
                 isSelected={isSelected}
                 onPress={() => onSelect(tabId)}
                 onLayout={({ nativeEvent }) => recordCenter(tabId, nativeEvent.layout)}
-                style={styles.tab}
+                style={[styles.tab, { paddingHorizontal: TAB_PADDING * fontScale }]}
               >
                 <Text preset="label" color={isSelected ? 'text' : 'textSecondary'}>
                   {title}
@@ -88,7 +92,6 @@ const useStyles = createThemedStyles((theme) => ({
     minHeight: 46,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 7,
     paddingVertical: SPACING.xs,
   },
   indicator: {

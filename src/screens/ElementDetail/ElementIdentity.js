@@ -24,6 +24,7 @@ export function ElementIdentity({ element, style }) {
 
   const sizes = hasCompactHeader ? COMPACT_SIZES : FULL_SIZES;
   const name = element.names[language];
+  const details = [getCategoryLabel(element, t), formatAtomicMass(element, language)];
   const maxNameSize = fitFontSize(
     name,
     captionSize?.width ?? Infinity,
@@ -64,7 +65,7 @@ export function ElementIdentity({ element, style }) {
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           style={{ color }}
         >
-          {`${getCategoryLabel(element, t)}\u00A0· ${formatAtomicMass(element, language)}`}
+          {details.join(hasSideHeader ? '\n' : '\u00A0· ')}
         </Text>
       </View>
     </View>

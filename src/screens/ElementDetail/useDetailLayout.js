@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useWindowClass } from '../../hooks/useWindowClass';
 
 // In points at the default text size; larger text needs proportionally more.
-const MIN_FULL_HEADER_WINDOW_HEIGHT = 660;
+const MIN_WINDOW_HEIGHT_FOR_FULL_HEADER = { top: 660, side: 380 };
 
 /**
  * Chooses the screen's arrangement. A phone on its side has the header beside the content; a
@@ -13,9 +13,10 @@ export function useDetailLayout() {
   const { height, fontScale } = useWindowDimensions();
   const { isLandscape, isShort, isWide } = useWindowClass();
   const hasSideHeader = isLandscape && isShort;
+  const minWindowHeight = MIN_WINDOW_HEIGHT_FOR_FULL_HEADER[hasSideHeader ? 'side' : 'top'];
   return {
     hasSideHeader,
     hasTwoColumns: isWide && !hasSideHeader,
-    hasCompactHeader: !hasSideHeader && height / fontScale < MIN_FULL_HEADER_WINDOW_HEIGHT,
+    hasCompactHeader: height / fontScale < minWindowHeight,
   };
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ROUTES } from '../../../../constants/routes';
 import { RADIUS, SPACING } from '../../../../constants/spacing';
@@ -18,6 +18,9 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles, useTheme } from '../../../hooks/useTheme';
 import { useTranslation } from '../../../hooks/useTranslation';
+
+// In points at the default text size. With less room the row's fields wrap.
+const MIN_DECAY_WIDTH = 124;
 
 // A stable nuclide can list branches that are allowed but have never been observed.
 function formatDecay(isotope, t, language) {
@@ -37,6 +40,7 @@ export const IsotopeRow = memo(function IsotopeRow({ isotope, category }) {
   const theme = useTheme();
   const navigation = useNavigation();
   const { t, language } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { fill, text, strong } = theme.category[category];
   const { z, massNumber } = isotope;
 
@@ -59,7 +63,7 @@ export const IsotopeRow = memo(function IsotopeRow({ isotope, category }) {
             {formatNuclideSymbol(isotope)}
           </Text>
         </View>
-        <View style={styles.decay}>
+        <View style={[styles.decay, decay !== null && { flexBasis: MIN_DECAY_WIDTH * fontScale }]}>
           <Text preset={isNatural ? 'bodyStrong' : 'body'}>
             {halfLife ?? `${MISSING_VALUE} ${t('common.notDetermined')}`}
           </Text>
@@ -107,7 +111,7 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: RADIUS.md,
     backgroundColor: theme.background,
   },
-  decay: { flexGrow: 1, flexShrink: 1, flexBasis: 124 },
+  decay: { flexGrow: 1, flexShrink: 1 },
   abundance: { minWidth: 72, marginLeft: 'auto', gap: SPACING.xs },
   abundanceText: { textAlign: 'right' },
 }));

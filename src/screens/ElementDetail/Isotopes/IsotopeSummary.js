@@ -13,6 +13,7 @@ import { useTranslation } from '../../../hooks/useTranslation';
 import { BarRow } from '../BarRow';
 import { FactTiles } from '../FactTiles';
 import { Footnote } from '../Footnote';
+import { useDetailLayout } from '../useDetailLayout';
 
 const ABUNDANCE_WIDTH = 92;
 
@@ -55,16 +56,17 @@ function LongestLivedList({ isotopes }) {
           />
         ))}
       </ListCard>
-      <Footnote>{t('detail.isotopes.noAbundance')}</Footnote>
     </Section>
   );
 }
 
-/** The isotope counts, then the natural isotopes or, where there are none, the longest-lived. */
+/** The isotope counts, the natural isotopes and, without any or on a tablet, the longest-lived. */
 export function IsotopeSummary({ element }) {
   const { t } = useTranslation();
+  const { hasTwoColumns } = useDetailLayout();
   const { strong } = useTheme().category[element.category];
   const { knownCount, stableCount, natural, longestLived } = summarizeIsotopes(element.z);
+  const hasNatural = natural.length > 0;
   const facts = [
     { label: t('detail.isotopes.knownCount'), value: knownCount },
     { label: t('detail.isotopes.stableCount'), value: stableCount },
@@ -73,11 +75,12 @@ export function IsotopeSummary({ element }) {
   return (
     <>
       <FactTiles facts={facts} />
-      {natural.length > 0 ? (
+      {hasNatural ? (
         <AbundanceChart isotopes={natural} color={strong} />
       ) : (
-        <LongestLivedList isotopes={longestLived} />
+        <Footnote>{t('detail.isotopes.noAbundance')}</Footnote>
       )}
+      {(!hasNatural || hasTwoColumns) && <LongestLivedList isotopes={longestLived} />}
     </>
   );
 }

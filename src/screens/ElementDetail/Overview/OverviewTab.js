@@ -8,8 +8,11 @@ import { useTheme } from '../../../hooks/useTheme';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { ElectronConfigRow } from '../ElectronConfigRow';
 import { FactTiles } from '../FactTiles';
+import { DiscoveryCard } from '../History/DiscoveryCard';
 import { MiniTableCard } from '../MiniTableCard';
+import { PhysicalSection } from '../Properties/PhysicalSection';
 import { ColumnsTabLayout } from '../TabLayouts';
+import { useDetailLayout } from '../useDetailLayout';
 import { AtomicMassRow } from './AtomicMassRow';
 import { RadioactivityCard } from './RadioactivityCard';
 
@@ -32,9 +35,11 @@ function describePosition({ period, group }, t) {
     : t('detail.overview.position', { period, group });
 }
 
+/** The main facts. A tablet has room for the first card of History and of Properties too. */
 export function OverviewTab({ element }) {
   const theme = useTheme();
   const { t, language } = useTranslation();
+  const { hasTwoColumns } = useDetailLayout();
   return (
     <ColumnsTabLayout
       start={
@@ -47,16 +52,20 @@ export function OverviewTab({ element }) {
             <PropertyRow label={t('property.category')} value={getCategoryLabel(element, t)} />
           </ListCard>
           {isRadioactiveElement(element.z) && <RadioactivityCard />}
+          {hasTwoColumns && <DiscoveryCard element={element} />}
         </>
       }
       end={
-        <MiniTableCard
-          element={element}
-          label={describePosition(element, t)}
-          getFill={(other) => theme.category[other.category].fill}
-        >
-          {element.use[language]}
-        </MiniTableCard>
+        <>
+          <MiniTableCard
+            element={element}
+            label={describePosition(element, t)}
+            getFill={(other) => theme.category[other.category].fill}
+          >
+            {element.use[language]}
+          </MiniTableCard>
+          {hasTwoColumns && <PhysicalSection element={element} />}
+        </>
       }
     />
   );

@@ -7,7 +7,7 @@ import { GraphicText, Text } from '../../../components/Text';
 import { createThemedStyles, useTheme } from '../../../hooks/useTheme';
 import { useTranslation } from '../../../hooks/useTranslation';
 
-const STATE_OPACITIES = { solid: 1, liquid: 0.55, gas: 0.22, unknown: 0.15 };
+const STATE_OPACITIES = { solid: 1, liquid: 0.6, gas: 0.3, unknown: 0.25 };
 const AXIS_FONT_SIZE = 11;
 const MARKER_WIDTH = 40;
 
