@@ -31,5 +31,12 @@ export const SCENES = [
   { name: 'chart-chain', show: (app) => showChain(app, 'U-238') },
   { name: 'chart-chain-fission', show: (app) => showChain(app, 'Og-294') },
   { name: 'chart-chain-unknown', show: (app) => showChain(app, 'Md-245') },
+  {
+    name: 'chart-guide',
+    async show(app) {
+      await app.openTool('nuclideChart');
+      await app.page.getByText(app.t('chart.guide.magicNumbers')).scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'chart-go-to-error', show: (app) => submitQuery(app, 'C-40') },
 ];

@@ -3,7 +3,7 @@ import { applyCamera, getCellCenter, getCellRange } from '../../../utils/nuclide
 import { createAxisTicks } from '../../../utils/nuclide/createAxisTicks';
 import { Ruler } from '../../components/ZoomableView/Ruler';
 
-const MIN_FONT_SIZE = 9;
+const MIN_FONT_SIZE = 8;
 const MAX_FONT_SIZE = 15;
 // At this ratio the labels 20 and 28 of the fitted chart stay apart.
 const CHART_WIDTH_PER_FONT_POINT = 38;

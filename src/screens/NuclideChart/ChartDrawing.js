@@ -54,13 +54,17 @@ function MagicNumberLines({ layout }) {
   return <HaloOutline shape={Path} {...lineProps} color={accent} strokeWidth={2.5} />;
 }
 
+function getChainStrokeWidth(layout) {
+  return Math.min(2.5, 1 + getCellSize(layout) / 30);
+}
+
 /** Returns the cell's outline, or a ring around a cell that is too small for one. */
 function getMarkerGeometry(nuclide, layout) {
   const { x, y } = getCellCenter(nuclide, layout);
   const isRing = getCellSize(layout) < MIN_CELL_SIZES.chainSymbols;
   const ringSize = Math.max(MIN_MARKER_SIZE, Math.hypot(layout.cellWidth, layout.cellHeight));
-  const width = isRing ? ringSize : layout.cellWidth + HALO_WIDTH;
-  const height = isRing ? ringSize : layout.cellHeight + HALO_WIDTH;
+  const width = isRing ? ringSize : layout.cellWidth + 2 * HALO_WIDTH;
+  const height = isRing ? ringSize : layout.cellHeight + 2 * HALO_WIDTH;
   const rx = isRing ? ringSize / 2 : MARKER_CORNER_RADIUS;
   return { x: x - width / 2, y: y - height / 2, width, height, rx };
 }
@@ -96,7 +100,7 @@ export function ChartDrawing({ layout, camera, selectedNuclide, chain, hasMagicN
           {hasMagicNumbers && <MagicNumberLines layout={screenLayout} />}
           <HaloOutline
             shape={Rect}
-            strokeWidth={hasLabels ? 3 : 2}
+            strokeWidth={hasLabels ? 4 : 2}
             {...getMarkerGeometry(selectedNuclide, screenLayout)}
           />
           {chainCells.length > 1 && (
@@ -104,7 +108,7 @@ export function ChartDrawing({ layout, camera, selectedNuclide, chain, hasMagicN
               shape={Path}
               testID="decay-chain-path"
               d={createChainPath(chainCells, screenLayout)}
-              strokeWidth={hasLabels ? 2 : 1.25}
+              strokeWidth={getChainStrokeWidth(screenLayout)}
             />
           )}
         </Svg>

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../constants/spacing';
 import { ScreenScrollView } from '../../components/Screen';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useWindowClass } from '../../hooks/useWindowClass';
+import { ChartGuide } from './ChartGuide';
 import { DecayChainCard } from './DecayChainCard';
 import { DecayLegend } from './DecayLegend';
 import { NuclideCard } from './NuclideCard';
@@ -13,6 +15,9 @@ export function DetailPane({ selection }) {
   const { nuclide, chain, isChainShown, lastChange } = selection;
   const isAnimated = !useReducedMotion();
   const scrollRef = useRef(null);
+  // Beside a tablet's chart the guide is in view, and serves as the legend.
+  const { isLandscape, isShort } = useWindowClass();
+  const hasLegend = !isLandscape || isShort;
 
   useEffect(() => {
     if (lastChange.cause === 'tap' || lastChange.cause === 'goTo') {
@@ -29,7 +34,7 @@ export function DetailPane({ selection }) {
 
   return (
     <ScreenScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-      <DecayLegend />
+      {hasLegend && <DecayLegend />}
       <NuclideCard nuclide={nuclide} onStep={selection.stepTo} />
       {chain && (
         <DecayChainCard
@@ -39,6 +44,7 @@ export function DetailPane({ selection }) {
           onLayout={handleChainLayout}
         />
       )}
+      <ChartGuide />
     </ScreenScrollView>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EXAMPLE_NUCLIDES } from '../../../constants/nuclideChart';
 import { SPACING } from '../../../constants/spacing';
@@ -14,12 +14,16 @@ import { InlineError } from '../../components/InlineError';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useWindowClass } from '../../hooks/useWindowClass';
+
+// In points at the normal text size. Above the keyboard of a lower window (a phone on its side, or
+// one with large text) there is room for the field and its error, but not for a title.
+const MIN_TITLED_WINDOW_HEIGHT = 520;
 
 /** Asks for a nuclide and calls `onSelect(nuclide)`. Mount it to show it. */
 export function GoToDialog({ onSelect, onDismiss }) {
   const { t, language } = useTranslation();
-  const { isShort } = useWindowClass();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_TITLED_WINDOW_HEIGHT;
   const [query, setQuery] = useState('');
   const [error, setError] = useState(null);
   const title = t('chart.goTo.title');
@@ -40,11 +44,10 @@ export function GoToDialog({ onSelect, onDismiss }) {
     <IconButton icon="close" size={26} label={t('common.close')} onPress={onDismiss} />
   );
 
-  // Above the keyboard of a phone on its side there is room for the field and its error only.
   return (
-    <Dialog label={title} onDismiss={onDismiss} style={isShort && styles.widePanel}>
+    <Dialog label={title} onDismiss={onDismiss} style={isCompact && styles.widePanel}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {!isShort && (
+        {!isCompact && (
           <View style={styles.row}>
             <Text role="heading" aria-level={2} preset="headline" style={styles.fill}>
               {title}
@@ -66,7 +69,7 @@ export function GoToDialog({ onSelect, onDismiss }) {
             style={styles.fill}
           />
           <Button title={t('chart.goTo.submit')} onPress={handleSubmit} />
-          {isShort && closeButton}
+          {isCompact && closeButton}
         </View>
         {error && <InlineError message={describeQueryError(error, t, language)} />}
         <View style={styles.examples}>

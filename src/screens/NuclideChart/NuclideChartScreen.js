@@ -14,10 +14,11 @@ import { DetailPane } from './DetailPane';
 import { GoToDialog } from './GoToDialog';
 import { useNuclideSelection } from './useNuclideSelection';
 
-const SIDE_PANE_WIDTH = 312;
+const MIN_SIDE_PANE_WIDTH = 312;
 // The chart's share of the window's height when it is above the details.
 const PHONE_CHART_FRACTION = 0.45;
 const TABLET_CHART_FRACTION = 0.58;
+const MIN_CHART_HEIGHT = 290;
 
 export function NuclideChartScreen({ route }) {
   const theme = useTheme();
@@ -45,6 +46,7 @@ export function NuclideChartScreen({ route }) {
     ),
   };
   const chartFraction = isWide ? TABLET_CHART_FRACTION : PHONE_CHART_FRACTION;
+  const chartHeight = Math.max(MIN_CHART_HEIGHT, height * chartFraction);
 
   // In landscape the header moves above the details, which gives the chart the whole height.
   return (
@@ -58,7 +60,7 @@ export function NuclideChartScreen({ route }) {
         )}
         <ChartPane
           selection={selection}
-          style={isLandscape ? styles.fill : { height: height * chartFraction }}
+          style={isLandscape ? styles.fill : { height: chartHeight }}
         />
         {!isLandscape && <DetailPane selection={selection} />}
       </View>
@@ -70,5 +72,5 @@ export function NuclideChartScreen({ route }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  sidePane: { width: '33%', minWidth: SIDE_PANE_WIDTH },
+  sidePane: { width: '33%', minWidth: MIN_SIDE_PANE_WIDTH },
 });

@@ -1,5 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import {
   createGestureController,
   fireGestureHandler,
@@ -41,7 +42,8 @@ async function goTo(query) {
 async function tapChart(offsetX, offsetY) {
   const { width, height } = getViewportSize();
   const point = { x: width / 2 + offsetX, y: height / 2 + offsetY };
-  await act(() => fireGestureHandler(getByGestureTestId('nuclide-chart-tap'), [point]));
+  const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ ...point, state }));
+  await act(() => fireGestureHandler(getByGestureTestId('nuclide-chart-tap'), events));
   await advanceTime(SETTLE_MS);
 }
 
@@ -64,7 +66,7 @@ describe('the chart', () => {
   test('labels a cell with its decay mode once that fits', async () => {
     await openChart();
     await goTo('U-238');
-    expect(within(getChart()).getByText('239 β⁻', { exact: false })).toBeOnTheScreen();
+    expect(getChart()).toHaveTextContent(/U238 αU239 β⁻/);
   });
 
   test('labels no cell outside the viewport', async () => {
