@@ -55,7 +55,13 @@ export function SummaryLayout({ ring, title, details, badge, action, children })
   return (
     <>
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <View style={[styles.layout, isWide && styles.wideLayout]}>
+        <View
+          style={[
+            styles.layout,
+            isWide && styles.wideLayout,
+            isWide && isShort && styles.topAligned,
+          ]}
+        >
           {scoreCard}
           <View style={isWide && [styles.column, styles.wideElements]}>{children}</View>
         </View>
@@ -77,6 +83,8 @@ const useStyles = createThemedStyles((theme) => ({
   content: { paddingBottom: SPACING.sm },
   layout: { flexGrow: 1, gap: SPACING.lg },
   wideLayout: { flexDirection: 'row' },
+  // A long list of elements would otherwise push the centred ring out of a short window.
+  topAligned: { alignItems: 'flex-start' },
   column: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   wideElements: { justifyContent: 'center' },
   card: {
