@@ -8,3 +8,5 @@ export const MIN_TARGET_SIZE = 44;
 /** Widths in points. */
 export const MAX_CONTENT_WIDTH = 1200;
 export const MIN_WIDE_LAYOUT_WIDTH = 700;
+/** The width inside a card in a 320-point window. */
+export const MIN_CARD_CONTENT_WIDTH = 256;

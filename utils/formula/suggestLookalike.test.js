@@ -9,7 +9,11 @@ test.each([
   ['CCI4', 'CCl4'],
   ['MgCI2·6H20', 'MgCl2·6H2O'],
 ])('%s may be %s', (formula, expectedFormula) => {
-  expect(suggestLookalike(formula)).toBe(expectedFormula);
+  expect(suggestLookalike(formula).formula).toBe(expectedFormula);
+});
+
+test('each kind of typo is named once', () => {
+  expect(suggestLookalike('CH2CICH2CI·H20').causes).toEqual(['zero', 'capitalI']);
 });
 
 test.each(['H2O', 'NaCl', 'C9H20', 'H200', 'C60', 'CI4', 'CH3I', 'CIr'])(

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 
 import { AMOUNT_UNIT } from '../../../constants/formula';
-import { SPACING } from '../../../constants/spacing';
+import { MIN_CARD_CONTENT_WIDTH, SPACING } from '../../../constants/spacing';
 import { FONT_WEIGHTS, MAX_FONT_SCALE } from '../../../constants/typography';
 import { estimateTextWidth } from '../../../utils/format/fitFontSize';
 import { formatNumber } from '../../../utils/format/formatNumber';
@@ -18,10 +18,8 @@ import { useScrollAboveKeyboard } from './useScrollAboveKeyboard';
 const UNIT_SYMBOLS = { [AMOUNT_UNIT.grams]: 'g', [AMOUNT_UNIT.moles]: 'mol' };
 const SIGNIFICANT_DIGIT_COUNT = 6;
 const FONT_SIZE = 17;
-const FIELD_PADDING = 2 * SPACING.md;
+const FIELD_PADDING = 2 * SPACING.md + SPACING.xs;
 const FIELD_WIDTH = 112;
-// The inner width of a card in a 320-point window.
-const MAX_RESERVED_WIDTH = 256;
 // Nothing typed yet, or only the first character of ".5".
 const UNFINISHED_PATTERN = /^\s*[.,]?\s*$/;
 
@@ -58,12 +56,16 @@ export function AmountFields({
   function renderField(unit) {
     const isTyped = entry?.unit === unit;
     const calculatedText = amounts ? formatAmount(unit) : '';
-    // A long result moves its field to a line of its own, because a cut-off exponent would mislead.
+    // A cut-off exponent would mislead, so a long result widens its field and limits its text size.
     const textWidth = estimateTextWidth(
       `${isTyped ? '' : calculatedText}${UNIT_SYMBOLS[unit]}`,
       FONT_SIZE,
     );
-    const minWidth = Math.min(textWidth * fontScale + FIELD_PADDING, MAX_RESERVED_WIDTH);
+    const maxFontScale = Math.min(
+      MAX_FONT_SCALE,
+      (MIN_CARD_CONTENT_WIDTH - FIELD_PADDING) / textWidth,
+    );
+    const minWidth = textWidth * Math.min(fontScale, maxFontScale) + FIELD_PADDING;
     return (
       <TextField
         key={unit}
@@ -74,11 +76,17 @@ export function AmountFields({
         inputMode="decimal"
         enterKeyHint="done"
         selectTextOnFocus
+        maxFontSizeMultiplier={maxFontScale}
         onChangeText={(text) => onChangeEntry({ unit, text })}
         onFocus={() => setIsEditing(true)}
         onBlur={() => setIsEditing(false)}
         trailing={
-          <Text aria-hidden color="textSecondary" style={styles.unit}>
+          <Text
+            aria-hidden
+            maxFontSizeMultiplier={maxFontScale}
+            color="textSecondary"
+            style={styles.unit}
+          >
             {UNIT_SYMBOLS[unit]}
           </Text>
         }
@@ -103,5 +111,5 @@ const useStyles = createThemedStyles((theme) => ({
   field: { flexGrow: 1 },
   input: { fontSize: FONT_SIZE, paddingRight: 0 },
   calculatedInput: { color: theme.accent, fontWeight: FONT_WEIGHTS.semiBold },
-  unit: { paddingRight: SPACING.md },
+  unit: { paddingLeft: SPACING.xs, paddingRight: SPACING.md },
 }));

@@ -31,7 +31,7 @@ export function ExampleList({ examples, captionScope, onSelect }) {
                   {caption}
                 </Text>
               </View>
-              <Icon name="arrow-up-circle-outline" color={theme.accent} />
+              <Icon name="arrow-forward" size={20} color={theme.accent} />
             </Touchable>
           );
         })}

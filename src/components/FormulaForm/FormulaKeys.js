@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { KEY_TEXTS } from '../../../constants/formulaInput';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../constants/spacing';
+import { FONT_WEIGHTS } from '../../../constants/typography';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../Text';
@@ -20,7 +21,9 @@ export function FormulaKeys({ keyNames, onInsert }) {
           onPress={() => onInsert(KEY_TEXTS[keyName])}
           style={styles.key}
         >
-          <Text preset="headline">{KEY_TEXTS[keyName].trim()}</Text>
+          <Text preset="title" style={styles.glyph}>
+            {KEY_TEXTS[keyName].trim()}
+          </Text>
         </Touchable>
       ))}
     </View>
@@ -29,6 +32,7 @@ export function FormulaKeys({ keyNames, onInsert }) {
 
 const useStyles = createThemedStyles((theme) => ({
   keys: { flexDirection: 'row', gap: SPACING.xs },
+  glyph: { fontWeight: FONT_WEIGHTS.regular },
   key: {
     flex: 1,
     minHeight: MIN_TARGET_SIZE,

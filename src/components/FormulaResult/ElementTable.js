@@ -1,6 +1,6 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { MIN_TARGET_SIZE, SPACING } from '../../../constants/spacing';
+import { MIN_CARD_CONTENT_WIDTH, MIN_TARGET_SIZE, SPACING } from '../../../constants/spacing';
 import { MAX_FONT_SCALE, TEXT_PRESETS } from '../../../constants/typography';
 import { estimateTextWidth } from '../../../utils/format/fitFontSize';
 import { useOpenElement } from '../../hooks/useOpenElement';
@@ -9,7 +9,12 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-const MIN_NAME_WIDTH = 112;
+const LEADING_WIDTH = 40;
+
+function getNameWidth(rows) {
+  const widths = rows.map(({ name }) => estimateTextWidth(name, TEXT_PRESETS.chip.fontSize));
+  return LEADING_WIDTH + Math.max(...widths);
+}
 
 function getColumnWidth(title, values) {
   // Tabular figures all have the width of a zero.
@@ -30,7 +35,9 @@ export function ElementTable({ columnTitles, rows, strongColumnIndexes }) {
   const { t } = useTranslation();
   const openElement = useOpenElement();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const nameStyle = [styles.name, { minWidth: MIN_NAME_WIDTH * fontScale }];
+  // Every line reserves the same widths, so that all of them wrap alike and the columns align.
+  const nameWidth = Math.min(getNameWidth(rows) * fontScale, MIN_CARD_CONTENT_WIDTH);
+  const nameStyle = [styles.name, { minWidth: nameWidth }];
   const cellStyles = columnTitles.map((title, index) => {
     const values = rows.map((row) => row.values[index]);
     return [styles.cell, { minWidth: getColumnWidth(title, values) * fontScale }];
@@ -127,7 +134,7 @@ const useStyles = createThemedStyles((theme) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.md,
   },
   cell: { textAlign: 'right' },
 }));

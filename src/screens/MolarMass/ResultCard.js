@@ -10,13 +10,13 @@ import {
 import { suggestLookalike } from '../../../utils/formula/suggestLookalike';
 import { typesetFormula } from '../../../utils/formula/typesetFormula';
 import { Card } from '../../components/Card';
-import { Suggestions } from '../../components/FormulaForm/Suggestions';
 import { CopyButton } from '../../components/FormulaResult/CopyButton';
 import { EstimateNote } from '../../components/FormulaResult/EstimateNote';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Breakdown } from './Breakdown';
+import { LookalikeNote } from './LookalikeNote';
 
 // Within both limits, the total stays on one line of a 320-point window.
 const MAX_DISPLAY_LENGTH = 8;
@@ -51,7 +51,7 @@ export function ResultCard({ result, onSelectSuggestion }) {
       </View>
       <CopyButton label={t('molarMass.copy')} text={molarMass} />
       {result.estimated && <EstimateNote />}
-      {lookalike && <Suggestions texts={[lookalike]} onSelect={onSelectSuggestion} />}
+      {lookalike && <LookalikeNote lookalike={lookalike} onSelect={onSelectSuggestion} />}
       <Breakdown rows={result.rows} />
     </Card>
   );
