@@ -10,6 +10,9 @@ import { useDetailLayout } from './useDetailLayout';
 const THUMBNAIL_WIDTH = 168;
 // The text goes under the table when less than this is left beside it, at the default text size.
 const MIN_TEXT_WIDTH = 130;
+// A word such as "Kernspintomografen" would break in a column of that width.
+const LONG_WORD_PATTERN = /[A-Za-zÀ-ÿ]{17}/;
+const MIN_LONG_WORD_TEXT_WIDTH = 220;
 // Three margins around two columns, and the padding of both cards.
 const TWO_COLUMN_GUTTER_WIDTH = 7 * SPACING.lg;
 
@@ -21,6 +24,7 @@ export function MiniTableCard({ element, label, getFill, children }) {
   const theme = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const { hasTwoColumns } = useDetailLayout();
+  const minTextWidth = LONG_WORD_PATTERN.test(children) ? MIN_LONG_WORD_TEXT_WIDTH : MIN_TEXT_WIDTH;
   const columnWidth = (Math.min(width, MAX_CONTENT_WIDTH) - TWO_COLUMN_GUTTER_WIDTH) / 2;
 
   function getMarkedFill(other) {
@@ -35,7 +39,7 @@ export function MiniTableCard({ element, label, getFill, children }) {
         getFill={getMarkedFill}
         label={label}
       />
-      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+      <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
         <Text>{children}</Text>
       </View>
     </Card>

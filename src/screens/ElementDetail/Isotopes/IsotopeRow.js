@@ -22,10 +22,12 @@ import { useTranslation } from '../../../hooks/useTranslation';
 // In points at the default text size. With less room the row's fields wrap.
 const MIN_DECAY_WIDTH = 124;
 
-// A stable nuclide can list branches that are allowed but have never been observed.
+// A branch that is allowed but has never been observed shows only where no decay has been observed.
 function formatDecay(isotope, t, language) {
   if (isotope.halfLifeKind === 'stable' || isotope.branches.length === 0) return null;
-  return isotope.branches.map((branch) => formatBranch(branch, t, language)).join('\u00A0· ');
+  const observedBranches = isotope.branches.filter(({ relation }) => relation !== 'unobserved');
+  const branches = observedBranches.length > 0 ? observedBranches : isotope.branches;
+  return branches.map((branch) => formatBranch(branch, t, language)).join('\u00A0· ');
 }
 
 function describeFields(valuesByKey, t) {

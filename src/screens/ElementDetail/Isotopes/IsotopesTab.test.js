@@ -25,6 +25,11 @@ test('hides the unobserved decay of a stable isotope', async () => {
   expect(getRow(/^Calcium-40/)).toHaveTextContent(/⁴⁰Castable96\.941%/);
 });
 
+test('marks a decay that has not been observed', async () => {
+  await renderElementDetail('Oganesson', 'Isotopes');
+  expect(getRow(/^Oganesson-293/)).toHaveTextContent(/α \(not observed\)/);
+});
+
 test('opens an isotope in the nuclide chart', async () => {
   await renderElementDetail('Hydrogen', 'Isotopes');
   await pressButton(/^Hydrogen-3/);

@@ -44,6 +44,7 @@ function ChemicalSection({ element }) {
 
 function SizeSection({ element }) {
   const { t } = useTranslation();
+  const hasBar = element.atomicRadius !== null || element.covalentRadius !== null;
   return (
     <Section title={t('detail.properties.size')}>
       <ListCard>
@@ -60,7 +61,7 @@ function SizeSection({ element }) {
           hasBar
         />
       </ListCard>
-      <Footnote>{t('detail.properties.barNote')}</Footnote>
+      {hasBar && <Footnote>{t('detail.properties.barNote')}</Footnote>}
     </Section>
   );
 }
@@ -87,7 +88,6 @@ function MaterialSection({ element }) {
 }
 
 export function PropertiesTab({ element }) {
-  const { t } = useTranslation();
   return (
     <ColumnsTabLayout
       start={
