@@ -2,7 +2,7 @@
 export const FIRST_YEAR = 1650;
 export const LAST_YEAR = 2010;
 
-export const YEAR_TICKS = [1650, 1750, 1850, 1950];
+export const YEAR_TICKS = [1700, 1800, 1900, 2000];
 
 /** The years of Lavoisier's list of elements, Mendeleev's table and Moseley's atomic numbers. */
 export const YEAR_PRESETS = {

@@ -11,9 +11,9 @@ import { useSliderGestures } from './useSliderGestures';
 const THUMB_SIZE = 26;
 const THUMB_RADIUS = THUMB_SIZE / 2;
 const RAIL_HEIGHT = 6;
+const RAIL_MARGIN = (MIN_TARGET_SIZE - RAIL_HEIGHT) / 2;
 const TICK_FONT_SIZE = 10;
-const TICK_WIDTH = 40;
-const MIN_TRACK_WIDTH_FOR_ALL_TICKS = 150;
+const TICK_WIDTH = 44;
 
 /** The part of a Slider that takes drags and taps: its chart, rail, thumb and tick labels. */
 export function SliderTrack({ values, value, ticks, chart, onChange, testID }) {
@@ -35,10 +35,6 @@ export function SliderTrack({ values, value, ticks, chart, onChange, testID }) {
   const fillStyle = useAnimatedStyle(() => ({
     width: dragFraction.get() === null ? valueOffset : dragFraction.get() * trackWidth,
   }));
-  const shownTicks =
-    trackWidth < MIN_TRACK_WIDTH_FOR_ALL_TICKS
-      ? ticks.filter((_, index) => index % 2 === 0)
-      : ticks;
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -49,22 +45,20 @@ export function SliderTrack({ values, value, ticks, chart, onChange, testID }) {
             <View style={styles.thumb} />
           </Animated.View>
         </View>
-        {shownTicks.map((tick) => (
+        {ticks.map((tick) => (
           <GraphicText
-            key={tick}
+            key={tick.value}
             size={TICK_FONT_SIZE}
             color={theme.textSecondary}
-            style={[styles.tick, { left: getOffset(tick) }]}
+            style={[styles.tick, { left: getOffset(tick.value) }]}
           >
-            {tick}
+            {tick.label}
           </GraphicText>
         ))}
       </View>
     </GestureDetector>
   );
 }
-
-const RAIL_MARGIN = (MIN_TARGET_SIZE - RAIL_HEIGHT) / 2;
 
 const useStyles = createThemedStyles((theme) => ({
   target: { paddingBottom: SPACING.sm },

@@ -9,6 +9,9 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+// The value is already one and a half times the size of body text.
+const MAX_VALUE_FONT_SCALE = 1.4;
+
 /** An element's tile, name, `caption` and optional `value`, as a row that opens Element Detail. */
 export function ElementSummary({ element, caption, value }) {
   const theme = useTheme();
@@ -23,18 +26,20 @@ export function ElementSummary({ element, caption, value }) {
       onPress={() => openElement(element.z)}
       style={styles.row}
     >
-      <ElementTile element={element} />
-      <View style={styles.texts}>
-        <View style={styles.names}>
-          <Text preset="headline">{name}</Text>
-          {caption !== undefined && (
-            <Text preset="caption" color="textSecondary">
-              {caption}
-            </Text>
-          )}
+      <View style={styles.content}>
+        <View style={styles.identity}>
+          <ElementTile element={element} />
+          <View style={styles.names}>
+            <Text preset="headline">{name}</Text>
+            {caption !== undefined && (
+              <Text preset="caption" color="textSecondary">
+                {caption}
+              </Text>
+            )}
+          </View>
         </View>
         {value !== undefined && (
-          <Text preset="title" style={styles.value}>
+          <Text preset="title" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE} style={styles.value}>
             {value}
           </Text>
         )}
@@ -45,15 +50,22 @@ export function ElementSummary({ element, caption, value }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, borderRadius: RADIUS.sm },
-  texts: {
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, borderRadius: RADIUS.sm },
+  content: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.sm,
+    gap: SPACING.sm,
   },
-  names: { flexGrow: 1, flexShrink: 1 },
+  identity: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  names: { flexShrink: 1 },
   value: { flexShrink: 1 },
-  chevron: { marginHorizontal: -SPACING.xs },
+  chevron: { marginRight: -SPACING.xs },
 });

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/spacing';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useWindowClass } from '../../hooks/useWindowClass';
 import { Screen } from '../Screen';
 import { SideLayout } from './SideLayout';
 import { StackedLayout } from './StackedLayout';
+import { useHasSidePanel } from './useHasSidePanel';
 
 /**
  * A whole screen made of a recoloured table and a scrolling panel. The table does not scroll with
@@ -15,9 +15,8 @@ import { StackedLayout } from './StackedLayout';
  * nodes `controls` and `details`, and the text `note`. In portrait, `toolbar` is above the table.
  */
 export function GridWithPanel({ title, ...layoutProps }) {
-  const { isLandscape, isShort } = useWindowClass();
   const [size, handleLayout] = useLayoutSize();
-  const hasSidePanel = isLandscape && isShort;
+  const hasSidePanel = useHasSidePanel();
   const Layout = hasSidePanel ? SideLayout : StackedLayout;
   return (
     <Screen isScrolling={false} title={hasSidePanel ? null : title}>

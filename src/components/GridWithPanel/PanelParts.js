@@ -15,7 +15,7 @@ export function PanelScrollView({ children }) {
 export function PanelHeading({ heading, zoom }) {
   return (
     <View style={styles.headingRow}>
-      <Text role="heading" aria-level={2} preset="bodyStrong" isTabular style={styles.heading}>
+      <Text role="heading" aria-level={2} preset="bodyStrong" style={styles.heading}>
         {heading}
       </Text>
       <ZoomButtons zoom={zoom} />

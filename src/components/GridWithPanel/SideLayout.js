@@ -1,28 +1,44 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../../constants/spacing';
 import { PeriodicGrid } from '../PeriodicGrid/PeriodicGrid';
 import { usePeriodicGrid } from '../PeriodicGrid/usePeriodicGrid';
-import { StackHeader } from '../ScreenHeader';
+import { BackButton } from '../ScreenHeader';
+import { Text } from '../Text';
 import { PanelHeading, PanelNote, PanelScrollView } from './PanelParts';
 
 const PANEL_WIDTH = 256;
+// The panel widens with large text, up to this factor.
+const MAX_PANEL_SCALE = 1.4;
 
 /**
  * For a phone on its side. There the height limits the size of a cell's text, so the table takes
  * the whole height and the header moves into the panel.
  */
 export function SideLayout({ size, title, gridProps, toolbar, heading, controls, details, note }) {
+  const { fontScale } = useWindowDimensions();
+  const panelWidth = PANEL_WIDTH * Math.min(MAX_PANEL_SCALE, Math.max(1, fontScale));
   const height = size.height - 2 * SPACING.xs;
   const grid = usePeriodicGrid({
-    width: size.width - PANEL_WIDTH,
+    width: size.width - panelWidth,
     maxHeight: height,
     zoomedHeight: height,
   });
   return (
     <View style={styles.row}>
-      <View style={styles.panel}>
-        <StackHeader title={title} />
+      <View style={{ width: panelWidth }}>
+        <View style={styles.header}>
+          <BackButton />
+          <Text
+            role="heading"
+            aria-level={1}
+            preset="headline"
+            maxFontSizeMultiplier={MAX_PANEL_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        </View>
         <PanelScrollView>
           {toolbar}
           {controls}
@@ -38,5 +54,6 @@ export function SideLayout({ size, title, gridProps, toolbar, heading, controls,
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', paddingTop: SPACING.xs },
-  panel: { width: PANEL_WIDTH },
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+  title: { flex: 1 },
 });

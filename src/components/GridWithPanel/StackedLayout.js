@@ -8,7 +8,7 @@ import { PanelHeading, PanelNote, PanelScrollView } from './PanelParts';
 
 // The table's share of the height. Cells of a narrow table gain no text size past the aspect limit.
 const NARROW_HEIGHT_FRACTION = 0.55;
-const WIDE_HEIGHT_FRACTION = 0.7;
+const WIDE_HEIGHT_FRACTION = 0.675;
 const MAX_TABLE_ASPECT = 0.88;
 
 /** The table above its panel, which has two columns in a wide window. */
@@ -19,7 +19,7 @@ export function StackedLayout({ size, gridProps, toolbar, heading, controls, det
     width: size.width,
     maxHeight: Math.min(size.height * heightFraction, size.width * MAX_TABLE_ASPECT),
   });
-  const panelHeading = <PanelHeading heading={heading} zoom={grid.zoom} />;
+  const isNoteInFirstColumn = isWide && !controls;
 
   return (
     <>
@@ -29,13 +29,13 @@ export function StackedLayout({ size, gridProps, toolbar, heading, controls, det
         <View style={[styles.stack, isWide && styles.row]}>
           <View style={[styles.stack, isWide && styles.column]}>
             {isLandscape && toolbar}
-            {panelHeading}
+            <PanelHeading heading={heading} zoom={grid.zoom} />
             {controls}
-            {isWide && <PanelNote note={note} />}
+            {isNoteInFirstColumn && <PanelNote note={note} />}
           </View>
           <View style={[styles.stack, isWide && styles.column]}>
             {details}
-            {!isWide && <PanelNote note={note} />}
+            {!isNoteInFirstColumn && <PanelNote note={note} />}
           </View>
         </View>
       </PanelScrollView>

@@ -44,7 +44,7 @@ export function HeatmapScreen() {
     <GridWithPanel
       title={t('tools.heatmap.title')}
       gridProps={{
-        label: t(`heatmap.heading.${property}`),
+        label: t(`heatmap.name.${property}`),
         describeCell,
         selectedZ,
         onSelect: setSelectedZ,
@@ -65,7 +65,7 @@ export function HeatmapScreen() {
           onChange={setProperty}
         />
       }
-      heading={t(`heatmap.heading.${property}`)}
+      heading={t('heatmap.heading')}
       details={<TrendCard element={selectedElement} property={property} scale={scale} />}
       note={t(`heatmap.trend.${property}`)}
     />

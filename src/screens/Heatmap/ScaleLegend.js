@@ -10,8 +10,6 @@ import { GraphicText } from '../../components/Text';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 
-const LIMIT_DIGIT_COUNT = 4;
-
 function GradientBar({ width, barHeight, markedFraction }) {
   const theme = useTheme();
   const markerSize = barHeight * 0.5;
@@ -26,8 +24,9 @@ function GradientBar({ width, barHeight, markedFraction }) {
         </LinearGradient>
       </Defs>
       <Rect
+        x={markerSize}
         y={barHeight * 0.6}
-        width={width}
+        width={width - 2 * markerSize}
         height={barHeight}
         rx={barHeight / 2}
         fill="url(#heatmap-scale)"
@@ -47,16 +46,16 @@ export function ScaleLegend({ width, height, property, scale, markedValue }) {
   const theme = useTheme();
   const { t, language } = useTranslation();
   const { min, max } = scale;
-  const barWidth = width * 0.88;
+  const barWidth = width * 0.94;
   const fontSize = Math.min(width / 17, height / 8.5);
-  const title = t(`property.${property}`);
+  const title = t(`heatmap.name.${property}`);
   const label = t('heatmap.legendLabel', {
     min: formatProperty(property, min, language),
     max: formatProperty(property, max, language),
   });
   const renderLimit = (value) => (
     <GraphicText size={fontSize} weight="semiBold" color={theme.text}>
-      {formatCellValue(property, value, language, LIMIT_DIGIT_COUNT)}
+      {formatCellValue(property, value, language)}
     </GraphicText>
   );
 
@@ -74,7 +73,7 @@ export function ScaleLegend({ width, height, property, scale, markedValue }) {
         barHeight={fontSize}
         markedFraction={markedValue === null ? null : (markedValue - min) / (max - min)}
       />
-      <View style={[styles.row, { width: barWidth }]}>
+      <View style={[styles.row, { width: barWidth - fontSize }]}>
         {renderLimit(min)}
         <GraphicText size={fontSize * 0.9} color={theme.textSecondary}>
           {PROPERTY_UNITS[property] ?? t('property.paulingScale')}

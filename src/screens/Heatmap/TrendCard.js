@@ -10,10 +10,11 @@ export function TrendCard({ element, property, scale }) {
   const valueText = formatProperty(property, element[property], language);
   return (
     <Card>
+      {/* A breaking space lets a long value wrap before its unit, not inside its digits. */}
       <ElementSummary
         element={element}
         caption={valueText === null ? t('common.notDetermined') : undefined}
-        value={valueText ?? '—'}
+        value={valueText?.replace('\u00A0', ' ') ?? '—'}
       />
       <TrendGraph property={property} scale={scale} selectedElement={element} />
     </Card>

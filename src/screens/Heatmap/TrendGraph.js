@@ -2,8 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { ELEMENT_COUNT } from '../../../constants/periodicTable';
+import { SPACING } from '../../../constants/spacing';
 import { getElements } from '../../../utils/dataset/elements';
 import { createTrendPath } from '../../../utils/heatmap/createTrendPath';
+import { formatCellValue } from '../../../utils/heatmap/formatCellValue';
 import { GraphicText } from '../../components/Text';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useTheme } from '../../hooks/useTheme';
@@ -15,7 +17,7 @@ const PLOT_INSET = POINT_RADIUS + 2;
 const AXIS_HEIGHT = 28;
 const AXIS_FONT_SIZE = 10;
 const TICK_WIDTH = 24;
-const Z_TICKS = [1, 20, 40, 60, 80, 100, ELEMENT_COUNT];
+const Z_TICKS = [1, 20, 40, 60, 80, 100];
 
 function Plot({ width, property, scale, selectedElement }) {
   const theme = useTheme();
@@ -76,6 +78,12 @@ export function TrendGraph({ property, scale, selectedElement }) {
     lowest: getNameWithValue(scale.min),
     highest: getNameWithValue(scale.max),
   });
+  const formatLimit = (value) => formatCellValue(property, value, language);
+  const renderAxisText = (text, style) => (
+    <GraphicText size={AXIS_FONT_SIZE} color={theme.textSecondary} style={style}>
+      {text}
+    </GraphicText>
+  );
 
   return (
     <View accessible role="img" aria-label={label} style={styles.graph} onLayout={handleLayout}>
@@ -87,15 +95,15 @@ export function TrendGraph({ property, scale, selectedElement }) {
           selectedElement={selectedElement}
         />
       )}
-      <GraphicText size={AXIS_FONT_SIZE} color={theme.textSecondary} style={styles.axisTitle}>
-        {t('property.atomicNumber')}
-      </GraphicText>
+      {renderAxisText(formatLimit(scale.max), styles.maxLabel)}
+      {renderAxisText(formatLimit(scale.min), styles.minLabel)}
+      {renderAxisText(t('property.atomicNumber'), styles.axisTitle)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  graph: { height: PLOT_HEIGHT + AXIS_HEIGHT, marginBottom: -6 },
+  graph: { height: PLOT_HEIGHT + AXIS_HEIGHT, marginBottom: -SPACING.sm },
   tick: {
     position: 'absolute',
     top: PLOT_HEIGHT + 2,
@@ -103,5 +111,8 @@ const styles = StyleSheet.create({
     marginLeft: -TICK_WIDTH / 2,
     textAlign: 'center',
   },
+  // The heaviest elements have no values, which leaves the right edge free for these labels.
+  maxLabel: { position: 'absolute', right: 0, top: 0 },
+  minLabel: { position: 'absolute', right: 0, bottom: AXIS_HEIGHT },
   axisTitle: { position: 'absolute', left: 0, right: 0, bottom: 0, textAlign: 'center' },
 });

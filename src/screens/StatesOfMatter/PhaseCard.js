@@ -36,7 +36,7 @@ export function PhaseCard({ element, temperatureK }) {
     <Card>
       <ElementSummary
         element={element}
-        caption={phaseNote ? t(`property.phaseNote.${phaseNote}`) : undefined}
+
         value={t(`property.state.${getStateAtTemperature(element, temperatureK)}`)}
       />
       <PhaseBar element={element} temperatureK={temperatureK} />
@@ -45,6 +45,7 @@ export function PhaseCard({ element, temperatureK }) {
           <Transition key={property} property={property} transitionK={element[property]} />
         ))}
       </View>
+      {phaseNote !== null && <Text preset="caption">{t(`property.phaseNote.${phaseNote}`)}</Text>}
     </Card>
   );
 }

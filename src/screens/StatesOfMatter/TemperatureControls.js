@@ -1,12 +1,15 @@
 import { TEMPERATURE_PRESETS_K, TEMPERATURE_TICKS_K } from '../../../constants/statesOfMatter';
+import { formatTemperature } from '../../../utils/states/formatTemperature';
 import { getTemperatureSteps } from '../../../utils/states/getTemperatureSteps';
 import { OptionChips } from '../../components/GridWithPanel/OptionChips';
+import { useHasSidePanel } from '../../components/GridWithPanel/useHasSidePanel';
 import { Slider } from '../../components/Slider';
 import { useTranslation } from '../../hooks/useTranslation';
 
 /** The temperature slider and its presets. Calls `onChange(temperatureK)`. */
 export function TemperatureControls({ temperatureK, temperatureText, onChange }) {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
+  const hasSidePanel = useHasSidePanel();
   const presets = Object.entries(TEMPERATURE_PRESETS_K).map(([presetId, value]) => ({
     value,
     title: t(`states.preset.${presetId}`),
@@ -21,7 +24,11 @@ export function TemperatureControls({ temperatureK, temperatureText, onChange })
         values={getTemperatureSteps()}
         value={temperatureK}
         valueText={temperatureText}
-        ticks={TEMPERATURE_TICKS_K}
+        ticks={TEMPERATURE_TICKS_K.map((value) => ({
+          value,
+          label: formatTemperature(value, language).kelvin,
+        }))}
+        isStacked={hasSidePanel}
         onChange={onChange}
       />
       <OptionChips

@@ -1,5 +1,6 @@
 import { getElement } from '../../../utils/dataset/elements';
 import { getKnownElements, getLatestDiscoveries } from '../../../utils/timeline/discoveries';
+import { getDiscoveryText } from '../../../utils/timeline/getDiscoveryText';
 import { Card } from '../../components/Card';
 import { ElementSummary } from '../../components/GridWithPanel/ElementSummary';
 import { Text } from '../../components/Text';
@@ -8,11 +9,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 function getCardContent(year, selectedZ, t) {
   if (selectedZ !== null) {
     const element = getElement(selectedZ);
-    const title =
-      element.discoveryYear < 0
-        ? t('property.knownSinceAntiquity')
-        : t('timeline.discoveredIn', { year: element.discoveryYear });
-    return { title, elements: [element] };
+    return { title: getDiscoveryText(element, t), elements: [element] };
   }
   const elements = getLatestDiscoveries(year);
   if (elements.length === 0) {

@@ -5,6 +5,7 @@ import { YEAR_PRESETS } from '../../../constants/timeline';
 import { isDiscoveredBy } from '../../../utils/element/isDiscoveredBy';
 import { getElementValueLabel } from '../../../utils/i18n/getElementValueLabel';
 import { getKnownElements } from '../../../utils/timeline/discoveries';
+import { getDiscoveryText } from '../../../utils/timeline/getDiscoveryText';
 import { GridWithPanel } from '../../components/GridWithPanel/GridWithPanel';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
@@ -22,7 +23,7 @@ export function TimelineScreen() {
   const countText = t('timeline.knownCount', counts);
   const summary = t('timeline.summary', { year, ...counts });
 
-  // A new year gives the card back to that year's latest discoveries.
+  // Clearing selectedZ makes the card show the latest discoveries of newYear.
   const changeYear = useCallback((newYear) => {
     setYear(newYear);
     setSelectedZ(null);
@@ -32,19 +33,14 @@ export function TimelineScreen() {
     const createLabel = (text) => getElementValueLabel(element, text, t, language);
     if (!isDiscoveredBy(element, year)) {
       const label = createLabel(t('timeline.undiscovered'));
-      return { fill: theme.surfaceMuted, textColor: theme.textSecondary, value: '?', label };
+      return { fill: theme.surface, textColor: theme.textSecondary, value: '?', label };
     }
     const { discoveryYear } = element;
-    const isAncient = discoveryYear < 0;
     return {
       fill: theme.category[element.category].fill,
       textColor: theme.category[element.category].text,
-      value: isAncient ? t('timeline.antiquityAbbreviation') : String(discoveryYear),
-      label: createLabel(
-        isAncient
-          ? t('property.knownSinceAntiquity')
-          : t('timeline.discoveredIn', { year: discoveryYear }),
-      ),
+      value: discoveryYear < 0 ? t('timeline.antiquityAbbreviation') : String(discoveryYear),
+      label: createLabel(getDiscoveryText(element, t)),
     };
   }
 
