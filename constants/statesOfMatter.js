@@ -14,7 +14,7 @@ export const TEMPERATURE_RANGES = [
   { startK: 1000, endK: 6000, stepK: 50 },
 ];
 
-export const TEMPERATURE_TICKS_K = [0, 300, 1000, 6000];
+export const TEMPERATURE_TICKS_K = [0, 200, 1000, 6000];
 
 /** The Sun's is the nominal effective temperature of IAU 2015 Resolution B3. */
 export const TEMPERATURE_PRESETS_K = {

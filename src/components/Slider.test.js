@@ -88,7 +88,7 @@ test.each([
 
 test('a tap selects the nearest value', async () => {
   const onChange = await renderSlider(0);
-  await performGesture('tap', [{ x: 280 }]);
+  await performGesture('tap', [{ x: 280 }, { x: 280 }]);
   expect(onChange).toHaveBeenLastCalledWith(100);
 });
 

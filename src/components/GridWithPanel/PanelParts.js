@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../../constants/spacing';
 import { ScreenScrollView } from '../Screen';
@@ -13,9 +13,16 @@ export function PanelScrollView({ children }) {
 
 /** The panel's heading, with the table's zoom buttons at the end of its line. */
 export function PanelHeading({ heading, zoom }) {
+  // Large text gets a line of its own: a heading that wrapped at some values would move the slider.
+  const flexBasis = MIN_HEADING_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.headingRow}>
-      <Text role="heading" aria-level={2} preset="bodyStrong" style={styles.heading}>
+      <Text
+        role="heading"
+        aria-level={2}
+        preset="bodyStrong"
+        style={[styles.heading, { flexBasis }]}
+      >
         {heading}
       </Text>
       <ZoomButtons zoom={zoom} />
@@ -39,6 +46,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  heading: { flexGrow: 1, flexBasis: MIN_HEADING_WIDTH, paddingLeft: SPACING.xs },
+  heading: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACING.xs },
   note: { paddingHorizontal: SPACING.xs },
 });

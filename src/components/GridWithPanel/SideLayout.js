@@ -7,7 +7,7 @@ import { BackButton } from '../ScreenHeader';
 import { Text } from '../Text';
 import { PanelHeading, PanelNote, PanelScrollView } from './PanelParts';
 
-const PANEL_WIDTH = 256;
+const PANEL_WIDTH = 268;
 // The panel widens with large text, up to this factor.
 const MAX_PANEL_SCALE = 1.4;
 

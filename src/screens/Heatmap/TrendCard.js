@@ -14,7 +14,7 @@ export function TrendCard({ element, property, scale }) {
       <ElementSummary
         element={element}
         caption={valueText === null ? t('common.notDetermined') : undefined}
-        value={valueText?.replace('\u00A0', ' ') ?? '—'}
+        value={valueText?.replace('\u00A0', ' ')}
       />
       <TrendGraph property={property} scale={scale} selectedElement={element} />
     </Card>
