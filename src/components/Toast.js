@@ -1,18 +1,28 @@
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../constants/spacing';
 import { ACTION_TOAST_DURATION_MS, TOAST_DURATION_MS } from '../../constants/timing';
+import { MAX_FONT_SCALE } from '../../constants/typography';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles } from '../hooks/useTheme';
 import { useTranslation } from '../hooks/useTranslation';
+import { useWindowClass } from '../hooks/useWindowClass';
 import { useActions, useAppStore } from '../store/useAppStore';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// Clears the tab bar and the footer of Element Detail.
-const BOTTOM_OFFSET = 68;
+const BOTTOM_BAR_CLEARANCE = 68;
+
+/** Clears the tab bar, which grows with the text size and moves to the side in a short window. */
+function useBottomOffset() {
+  const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const { isShort } = useWindowClass();
+  const barScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  return insets.bottom + (isShort ? SPACING.sm : BOTTOM_BAR_CLEARANCE * barScale);
+}
 
 function ToastMessage({ toast, onHide }) {
   const styles = useStyles();
@@ -65,14 +75,14 @@ function ToastMessage({ toast, onHide }) {
  */
 export function Toast() {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const bottom = useBottomOffset();
   const { hideToast, hideActionToast } = useActions();
   const toast = useAppStore((state) => state.toast);
   const actionToast = useAppStore((state) => state.actionToast);
 
   if (!toast && !actionToast) return null;
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.container, { bottom }]}>
       {toast && <ToastMessage toast={toast} onHide={hideToast} />}
       {actionToast && <ToastMessage toast={actionToast} onHide={hideActionToast} />}
     </View>
