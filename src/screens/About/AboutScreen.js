@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { ELEMENT_SOURCES, TOOL_SOURCES } from '../../../constants/dataSources';
 import { ListCard } from '../../components/Card';
 import { Columns } from '../../components/Columns';
@@ -9,8 +11,33 @@ import { LicenseList } from './LicenseList';
 import { SourceList } from './SourceList';
 import { Statement } from './Statement';
 
+function Credits() {
+  const { t } = useTranslation();
+  return (
+    <Columns
+      start={
+        <Section title={t('about.elementSources')}>
+          <SourceList entries={ELEMENT_SOURCES} />
+        </Section>
+      }
+      end={
+        <>
+          <Section title={t('about.toolSources')}>
+            <SourceList entries={TOOL_SOURCES} />
+          </Section>
+          <Section title={t('about.licenses')}>
+            <LicenseList />
+          </Section>
+        </>
+      }
+    />
+  );
+}
+
 export function AboutScreen() {
   const { t } = useTranslation();
+  // The long lists start below the fold on a phone, so they render after the first frame.
+  const shouldShowCredits = useDeferredValue(true, false);
   return (
     <Screen title={t('about.title')}>
       <Columns
@@ -18,38 +45,18 @@ export function AboutScreen() {
           <>
             <AppIdentity />
             <ListCard>
-              <Statement
-                icon="lock-closed-outline"
-                title={t('about.privacy.title')}
-                text={t('about.privacy.text')}
-              />
-              <Statement
-                icon="library-outline"
-                title={t('about.data.title')}
-                text={t('about.data.text')}
-              />
-              <Statement
-                icon="language-outline"
-                title={t('about.texts.title')}
-                text={t('about.texts.text')}
-              />
+              <Statement icon="lock-closed-outline" topic="privacy" />
             </ListCard>
-            <Section title={t('about.elementSources')}>
-              <SourceList entries={ELEMENT_SOURCES} />
-            </Section>
           </>
         }
         end={
-          <>
-            <Section title={t('about.toolSources')}>
-              <SourceList entries={TOOL_SOURCES} />
-            </Section>
-            <Section title={t('about.licenses')}>
-              <LicenseList />
-            </Section>
-          </>
+          <ListCard>
+            <Statement icon="library-outline" topic="data" />
+            <Statement icon="language-outline" topic="texts" />
+          </ListCard>
         }
       />
+      {shouldShowCredits && <Credits />}
     </Screen>
   );
 }

@@ -3,7 +3,8 @@ import { Text } from '../../components/Text';
 import { useTranslation } from '../../hooks/useTranslation';
 import { CreditRow } from './CreditRow';
 
-const SEPARATOR = ' · ';
+// The no-break space keeps the dot from starting a line.
+const SEPARATOR = '\u00A0· ';
 
 /** The unit, sources and conditions of each of `entries` (see constants/dataSources.js). */
 export function SourceList({ entries }) {

@@ -4,19 +4,21 @@ import { SPACING } from '../../../constants/spacing';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../hooks/useTheme';
+import { useTranslation } from '../../hooks/useTranslation';
 
-/** A ListCard row with an icon, a heading and a paragraph. */
-export function Statement({ icon, title, text }) {
+/** A ListCard row with an icon, and the heading and paragraph under `about.<topic>`. */
+export function Statement({ icon, topic }) {
+  const { t } = useTranslation();
   const { accent } = useTheme();
   return (
     <View style={styles.statement}>
       <View style={styles.heading}>
         <Icon name={icon} size={20} color={accent} />
         <Text role="heading" aria-level={2} preset="bodyStrong" style={styles.title}>
-          {title}
+          {t(`about.${topic}.title`)}
         </Text>
       </View>
-      <Text color="textSecondary">{text}</Text>
+      <Text color="textSecondary">{t(`about.${topic}.text`)}</Text>
     </View>
   );
 }

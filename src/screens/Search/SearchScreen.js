@@ -27,7 +27,7 @@ function useResultAnnouncement(count) {
 
 export function SearchScreen() {
   const { t } = useTranslation();
-  const { isLandscape, isShort, isWide } = useWindowClass();
+  const { isLandscape, isShort } = useWindowClass();
   const isKeyboardVisible = useKeyboardVisibility();
   const openElement = useOpenElement();
   const listRef = useRef(null);
@@ -55,7 +55,7 @@ export function SearchScreen() {
   }
 
   // Where height is scarce, the title and the second line of chips give way to the results.
-  const isCompact = isShort || (isKeyboardVisible && !isWide);
+  const isCompact = isShort || isKeyboardVisible;
   const isSingleLine = isShort && isLandscape;
 
   return (
@@ -105,6 +105,6 @@ const styles = StyleSheet.create({
   compactForm: { paddingTop: SPACING.sm },
   field: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
   line: { flexDirection: 'row', alignItems: 'center' },
-  lineField: { flex: 2, marginLeft: SPACING.lg },
+  lineField: { flex: 2, marginLeft: SPACING.lg, marginRight: SPACING.xs },
   lineFilters: { flex: 3 },
 });

@@ -130,7 +130,7 @@ describe('announcements', () => {
   });
 });
 
-describe('with the keyboard open on a phone', () => {
+describe('with the keyboard open', () => {
   test('the title gives way to the results', async () => {
     await openSearch();
     await showKeyboard();
