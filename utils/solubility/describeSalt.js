@@ -1,5 +1,7 @@
-import { formatDecimalText, formatNumber } from '../format/formatNumber';
+import { formatDecimalText, formatNumber, formatScientific } from '../format/formatNumber';
 import { typesetFormula } from '../formula/typesetFormula';
+
+const MIN_POSITIONAL_MOL_PER_L = 0.001;
 
 function removeCharge(ionFormula) {
   return ionFormula.split('^')[0];
@@ -26,11 +28,16 @@ export function formatKsp(cell, language) {
   return cell.kspText === null ? null : formatDecimalText(cell.kspText, language);
 }
 
+function formatMolarSolubility(molarSolubility, language) {
+  const format = molarSolubility < MIN_POSITIONAL_MOL_PER_L ? formatScientific : formatNumber;
+  return `≈\u00A0${format(molarSolubility, language)}\u00A0mol/L`;
+}
+
 /** Returns the known solubilities as text: the measured one first, and then the molar one. */
 export function formatSolubilities({ gramsPer100gWater, molarSolubility }, t, language) {
   return [
     gramsPer100gWater !== null &&
       t('solubility.gramsPer100gWater', { value: formatNumber(gramsPer100gWater, language) }),
-    molarSolubility !== null && `≈\u00A0${formatNumber(molarSolubility, language)}\u00A0mol/L`,
+    molarSolubility !== null && formatMolarSolubility(molarSolubility, language),
   ].filter(Boolean);
 }

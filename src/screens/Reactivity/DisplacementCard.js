@@ -9,7 +9,9 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { DisplacementResult } from './DisplacementResult';
+import { PotentialScale } from './PotentialScale';
 
 const TILE_SIZE = 40;
 
@@ -35,9 +37,10 @@ function SelectionPrompt({ entry }) {
   );
 }
 
-/** Asks for two entries, and then shows which displaces which. */
+/** Asks for two entries, and then shows which displaces which. Landscape has room for a scale. */
 export function DisplacementCard({ selectedEntries, onClear }) {
   const styles = useStyles();
+  const { isLandscape } = useWindowClass();
   const [firstEntry, secondEntry] = selectedEntries;
   return (
     <Card testID="displacement-card" style={styles.card}>
@@ -49,6 +52,7 @@ export function DisplacementCard({ selectedEntries, onClear }) {
       ) : (
         <SelectionPrompt entry={firstEntry} />
       )}
+      {isLandscape && <PotentialScale selectedEntries={selectedEntries} />}
     </Card>
   );
 }

@@ -19,6 +19,7 @@ export const SaltCell = memo(function SaltCell({
   cell,
   rowIndex,
   columnIndex,
+  columnWeight,
   glyphSize,
   isSelected,
   nodesByPosition,
@@ -46,7 +47,7 @@ export const SaltCell = memo(function SaltCell({
       hitSlop={CELL_INSET}
       onPress={() => onSelect(cell)}
       onKeyboardFocus={linkNeighbors}
-      style={[styles.cell, { backgroundColor: fill }]}
+      style={[styles.cell, { flex: columnWeight, backgroundColor: fill }]}
       {...focusProps}
     >
       <ClassGlyph solubilityClass={cell.class} size={glyphSize} />
@@ -57,7 +58,6 @@ export const SaltCell = memo(function SaltCell({
 
 const useStyles = createThemedStyles((theme) => ({
   cell: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     margin: CELL_INSET,

@@ -15,12 +15,16 @@ const ANION_HEADER_WIDTH_RATIO = 1.7;
 const CATION_HEADER_WIDTH_RATIO = 1.1;
 const FONT_SIZE_RATIO = 0.37;
 const GLYPH_SIZE_RATIO = 0.45;
-// CH₃COO⁻ may reach into the columns beside it, whose labels are short.
-const COLUMN_LABEL_WIDTH_RATIO = 1.4;
+// fitFontSize overestimates sub- and superscripts, so a label's box may exceed its column.
+const COLUMN_LABEL_WIDTH_RATIO = 1.08;
+const WIDE_COLUMN_WEIGHTS = { 'CH3COO^-': 1.55 };
+
+const getColumnWeight = (ion) => WIDE_COLUMN_WEIGHTS[ion] ?? 1;
 
 function getMetrics({ width, height }, { rowIons, columnIons }, isTransposed) {
   const headerWidthRatio = isTransposed ? CATION_HEADER_WIDTH_RATIO : ANION_HEADER_WIDTH_RATIO;
-  const cellWidth = width / (columnIons.length + headerWidthRatio);
+  const totalWeight = columnIons.reduce((sum, ion) => sum + getColumnWeight(ion), headerWidthRatio);
+  const cellWidth = width / totalWeight;
   const cellSize = Math.min(cellWidth, height / rowIons.length);
   return {
     rowHeaderWidth: cellWidth * headerWidthRatio,
@@ -64,10 +68,10 @@ export function SolubilityGrid({ selectedCell, isTransposed = false, onSelect, s
     <View onLayout={handleLayout} style={style}>
       <View style={[styles.columnHeaders, { paddingLeft: rowHeaderWidth }]}>
         {grid.columnIons.map((ion) => (
-          <View key={ion} style={styles.columnHeader}>
+          <View key={ion} style={[styles.columnHeader, { flex: getColumnWeight(ion) }]}>
             <IonLabel
               ion={ion}
-              width={columnLabelWidth}
+              width={columnLabelWidth * getColumnWeight(ion)}
               style={styles.columnLabel}
               {...labelProps}
             />
@@ -88,6 +92,7 @@ export function SolubilityGrid({ selectedCell, isTransposed = false, onSelect, s
               cell={cell}
               rowIndex={rowIndex}
               columnIndex={columnIndex}
+              columnWeight={getColumnWeight(grid.columnIons[columnIndex])}
               glyphSize={glyphSize}
               isSelected={cell === selectedCell}
               nodesByPosition={nodesByPosition}
@@ -102,7 +107,7 @@ export function SolubilityGrid({ selectedCell, isTransposed = false, onSelect, s
 
 const styles = StyleSheet.create({
   columnHeaders: { flexDirection: 'row', alignItems: 'center', paddingBottom: SPACING.xs },
-  columnHeader: { flex: 1, minWidth: 0, flexDirection: 'row', justifyContent: 'center' },
+  columnHeader: { minWidth: 0, flexDirection: 'row', justifyContent: 'center' },
   columnLabel: { flexShrink: 0, textAlign: 'center' },
   row: { flex: 1, flexDirection: 'row' },
   rowLabel: { alignSelf: 'center', marginRight: SPACING.xs, textAlign: 'right' },

@@ -5,7 +5,7 @@ import { getVisibleLines } from '../../../utils/dataset/spectralLines';
 import { formatFixed } from '../../../utils/format/formatNumber';
 import { getBandFraction } from '../../../utils/spectrum/getBandFraction';
 import { getStrongestLines } from '../../../utils/spectrum/selectLines';
-import { spreadLabels } from '../../../utils/spectrum/spreadLabels';
+import { spreadLabels } from '../../../utils/layout/spreadLabels';
 import { GraphicText } from '../../components/Text';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
