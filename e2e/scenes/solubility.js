@@ -17,4 +17,13 @@ export const SCENES = [
   createSaltScene('solubility-soluble', 'Mg^2+', 'CH3COO^-'),
   createSaltScene('solubility-unknown-ksp', 'Zn^2+', 'PO4^3-'),
   createSaltScene('solubility-reacts', 'Mg^2+', 'S^2-'),
+  {
+    name: 'solubility-class-limits',
+    async show(app) {
+      await app.openTool('solubility');
+      await app.page
+        .getByText(app.t('solubility.unstable'), { exact: true })
+        .scrollIntoViewIfNeeded();
+    },
+  },
 ];

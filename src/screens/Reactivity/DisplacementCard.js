@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { SPACING } from '../../../constants/spacing';
+import { RADIUS, SPACING } from '../../../constants/spacing';
 import { getElement } from '../../../utils/dataset/elements';
 import { getDisplacement } from '../../../utils/reactivity/getDisplacement';
 import { Card } from '../../components/Card';
@@ -13,24 +13,21 @@ import { useWindowClass } from '../../hooks/useWindowClass';
 import { DisplacementResult } from './DisplacementResult';
 import { PotentialScale } from './PotentialScale';
 
-const TILE_SIZE = 40;
-
 function SelectionPrompt({ entry }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { isTablet } = useWindowClass();
+  const tileSize = isTablet ? 56 : 34;
+  const emptyTile = <View style={[styles.emptyTile, { width: tileSize, height: tileSize }]} />;
   const message = t(entry ? `reactivity.selectSecond.${entry.series}` : 'reactivity.selectTwo');
   useAnnouncement(entry && message);
   return (
     <View style={styles.prompt}>
       <View style={styles.tiles}>
-        {entry ? (
-          <ElementTile element={getElement(entry.z)} size={TILE_SIZE} />
-        ) : (
-          <View style={styles.emptyTile} />
-        )}
-        <View style={styles.emptyTile} />
+        {entry ? <ElementTile element={getElement(entry.z)} size={tileSize} /> : emptyTile}
+        {emptyTile}
       </View>
-      <Text preset="chip" style={styles.message}>
+      <Text preset={isTablet ? 'headline' : 'chip'} style={styles.message}>
         {message}
       </Text>
     </View>
@@ -62,9 +59,7 @@ const useStyles = createThemedStyles((theme) => ({
   prompt: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   tiles: { flexDirection: 'row', gap: SPACING.xs },
   emptyTile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    borderRadius: 9,
+    borderRadius: RADIUS.sm,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: theme.outline,

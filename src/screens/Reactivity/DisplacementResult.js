@@ -18,8 +18,7 @@ import { useWindowClass } from '../../hooks/useWindowClass';
 export function DisplacementResult({ displacement, onClear }) {
   const theme = useTheme();
   const { t, language } = useTranslation();
-  const { isWide, isShort } = useWindowClass();
-  const isLarge = isWide && !isShort;
+  const { isTablet } = useWindowClass();
   const { displacer, displaced, equation, cellPotentialV } = displacement;
   const formulas = {
     displacer: typesetFormula(displacer.species),
@@ -38,12 +37,12 @@ export function DisplacementResult({ displacement, onClear }) {
         <View style={styles.summary}>
           <View style={styles.tiles}>
             {[displacer, displaced].map(({ z }) => (
-              <ElementTile key={z} element={getElement(z)} size={isLarge ? 56 : 40} />
+              <ElementTile key={z} element={getElement(z)} size={isTablet ? 56 : 34} />
             ))}
           </View>
           <View accessible style={styles.titles}>
-            <Text preset={isLarge ? 'title' : 'headline'}>{title}</Text>
-            <Text preset={isLarge ? 'title' : 'bodyStrong'} color="accent">
+            <Text preset={isTablet ? 'title' : 'headline'}>{title}</Text>
+            <Text preset={isTablet ? 'title' : 'bodyStrong'} color="accent">
               {potential}
             </Text>
           </View>
@@ -56,7 +55,7 @@ export function DisplacementResult({ displacement, onClear }) {
           style={styles.clearButton}
         />
       </View>
-      <Text preset={isLarge ? 'headline' : 'bodyStrong'}>{typesetEquation(equation)}</Text>
+      <Text preset={isTablet ? 'title' : 'bodyStrong'}>{typesetEquation(equation)}</Text>
       {warning && (
         <View style={styles.warning}>
           <Icon name="warning-outline" size={18} color={theme.danger} />
@@ -74,7 +73,14 @@ export function DisplacementResult({ displacement, onClear }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start' },
-  summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
   tiles: { flexDirection: 'row', gap: SPACING.xs },
   titles: { flexShrink: 1 },
   clearButton: { marginRight: -SPACING.sm },

@@ -20,8 +20,7 @@ export const SeriesRow = memo(function SeriesRow({ entry, isSelected, onToggle }
   const styles = useStyles();
   const theme = useTheme();
   const { t, language } = useTranslation();
-  const { isWide, isShort } = useWindowClass();
-  const isLarge = isWide && !isShort;
+  const { isTablet } = useWindowClass();
   const element = getElement(entry.z);
   const halfReaction = typesetHalfReaction(entry);
   const potential = formatReductionPotential(entry, language);
@@ -44,13 +43,13 @@ export const SeriesRow = memo(function SeriesRow({ entry, isSelected, onToggle }
         isSelected && styles.selectedRow,
       ]}
     >
-      <ElementTile element={element} size={isLarge ? 46 : 40} />
+      <ElementTile element={element} size={isTablet ? 46 : 38} />
       <View style={styles.details}>
         <View style={styles.values}>
-          <Text preset={isLarge ? 'headline' : 'chip'} style={styles.halfReaction}>
+          <Text preset={isTablet ? 'headline' : 'chip'} style={styles.halfReaction}>
             {halfReaction}
           </Text>
-          <Text isTabular preset={isLarge ? 'headline' : 'label'}>
+          <Text isTabular preset={isTablet ? 'headline' : 'label'} style={styles.potential}>
             {potential}
           </Text>
         </View>
@@ -73,7 +72,7 @@ const useStyles = createThemedStyles((theme) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
@@ -83,8 +82,8 @@ const useStyles = createThemedStyles((theme) => ({
   values: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: SPACING.xs,
   },
+  potential: { marginLeft: 'auto' },
   halfReaction: { flexShrink: 1 },
 }));

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/spacing';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { ClassLegend } from './ClassLegend';
-import { ClassLimitsNote } from './ClassLimitsNote';
+import { ClassLimits } from './ClassLimits';
 import { SaltCard } from './SaltCard';
 import { SolubilityGrid } from './SolubilityGrid';
 
@@ -19,7 +19,7 @@ export function LandscapeSolubility({ selectedCell, onSelect }) {
           onSelect={onSelect}
           style={styles.grid}
         />
-        <ClassLegend />
+        {isShort && <ClassLegend />}
       </View>
       <View style={styles.cardColumn}>
         {/* The key returns the column to its top for each salt. */}
@@ -29,7 +29,7 @@ export function LandscapeSolubility({ selectedCell, onSelect }) {
           contentContainerStyle={styles.cardContent}
         >
           <SaltCard cell={selectedCell} />
-          <ClassLimitsNote />
+          <ClassLimits />
         </ScrollView>
       </View>
     </View>
@@ -38,7 +38,7 @@ export function LandscapeSolubility({ selectedCell, onSelect }) {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.sm },
-  gridColumn: { flex: 5, gap: SPACING.sm, paddingBottom: SPACING.xs },
+  gridColumn: { flex: 5, gap: SPACING.sm, paddingBottom: SPACING.sm },
   grid: { flex: 1 },
   cardColumn: { flex: 3 },
   cardContent: { gap: SPACING.md, paddingRight: SPACING.sm, paddingBottom: SPACING.md },

@@ -5,14 +5,14 @@ import { SPACING } from '../../../constants/spacing';
 import { ScreenScrollView } from '../../components/Screen';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { ClassLegend } from './ClassLegend';
-import { ClassLimitsNote } from './ClassLimitsNote';
+import { ClassLimits } from './ClassLimits';
 import { SaltCard } from './SaltCard';
 import { SolubilityGrid } from './SolubilityGrid';
 
 const GRID_HEIGHT_FRACTION = 0.54;
 const MIN_GRID_HEIGHT = 400;
 // The top of the card, with the formula, the class, Ksp and the equation.
-const CARD_SUMMARY_HEIGHT = 190;
+const CARD_SUMMARY_HEIGHT = 205;
 
 /** The grid above the card. A selection scrolls just far enough to show the top of the card. */
 export function PortraitSolubility({ selectedCell, onSelect }) {
@@ -56,7 +56,7 @@ export function PortraitSolubility({ selectedCell, onSelect }) {
         cell={selectedCell}
         onLayout={({ nativeEvent }) => updateScrollMetrics({ cardTop: nativeEvent.layout.y })}
       />
-      <ClassLimitsNote />
+      <ClassLimits />
     </ScreenScrollView>
   );
 }

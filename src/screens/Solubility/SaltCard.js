@@ -15,16 +15,16 @@ import { ClassGlyph, useClassColors } from './ClassGlyph';
 // The formula is large already, and Mg(CH₃COO)₂ must fit a small phone unbroken.
 const MAX_FORMULA_SCALE = 1.3;
 
-function SaltHeader({ cell, isLarge }) {
+function SaltHeader({ cell, isTablet }) {
   const { t } = useTranslation();
   const { fill, text } = useClassColors(cell.class);
   return (
     <View accessible style={styles.header}>
       <View style={styles.names}>
-        <Text preset={isLarge ? 'largeTitle' : 'title'} maxFontSizeMultiplier={MAX_FORMULA_SCALE}>
+        <Text preset={isTablet ? 'largeTitle' : 'title'} maxFontSizeMultiplier={MAX_FORMULA_SCALE}>
           {typesetFormula(cell.formula)}
         </Text>
-        <Text preset={isLarge ? 'body' : 'caption'} color="textSecondary">
+        <Text preset={isTablet ? 'body' : 'caption'} color="textSecondary">
           {getSaltName(cell, t)}
         </Text>
       </View>
@@ -54,7 +54,7 @@ function KspRow({ cell }) {
   return <PropertyRow label={label} value={ksp} />;
 }
 
-function EquationRow({ equation, isLarge }) {
+function EquationRow({ equation, isTablet }) {
   const { t } = useTranslation();
   const startsFromSolid = equation.reactants[0].state === 's';
   return (
@@ -62,7 +62,7 @@ function EquationRow({ equation, isLarge }) {
       <Text preset="caption" color="textSecondary">
         {t(startsFromSolid ? 'solubility.reaction' : 'solubility.netIonicEquation')}
       </Text>
-      <Text preset={isLarge ? 'headline' : 'bodyStrong'}>{typesetEquation(equation)}</Text>
+      <Text preset={isTablet ? 'headline' : 'bodyStrong'}>{typesetEquation(equation)}</Text>
     </View>
   );
 }
@@ -70,15 +70,14 @@ function EquationRow({ equation, isLarge }) {
 /** Everything known about the salt of `cell`, with its sources. */
 export function SaltCard({ cell, ...props }) {
   const { t, language } = useTranslation();
-  const { isWide, isShort } = useWindowClass();
-  const isLarge = isWide && !isShort;
+  const { isTablet } = useWindowClass();
   const equation = getNetIonicEquation(cell);
   const [solubility, secondSolubility] = formatSolubilities(cell, t, language);
   return (
     <ListCard testID="salt-card" {...props}>
-      <SaltHeader cell={cell} isLarge={isLarge} />
+      <SaltHeader cell={cell} isTablet={isTablet} />
       {cell.class !== 'reacts' && <KspRow cell={cell} />}
-      {equation && <EquationRow equation={equation} isLarge={isLarge} />}
+      {equation && <EquationRow equation={equation} isTablet={isTablet} />}
       {solubility && (
         <PropertyRow
           label={t('solubility.solubility')}

@@ -13,11 +13,11 @@ import { SaltCell } from './SaltCell';
 // Sizes as multiples of a cell's width, or of its shorter side.
 const ANION_HEADER_WIDTH_RATIO = 1.7;
 const CATION_HEADER_WIDTH_RATIO = 1.1;
-const FONT_SIZE_RATIO = 0.37;
+const FONT_SIZE_RATIO = 0.34;
 const GLYPH_SIZE_RATIO = 0.45;
 // fitFontSize overestimates sub- and superscripts, so a label's box may exceed its column.
 const COLUMN_LABEL_WIDTH_RATIO = 1.08;
-const WIDE_COLUMN_WEIGHTS = { 'CH3COO^-': 1.55 };
+const WIDE_COLUMN_WEIGHTS = { 'CH3COO^-': 1.7 };
 
 const getColumnWeight = (ion) => WIDE_COLUMN_WEIGHTS[ion] ?? 1;
 

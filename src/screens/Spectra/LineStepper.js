@@ -22,7 +22,7 @@ const MAX_READOUT_SCALE = 1.3;
 export function LineStepper({ selection: { z, line }, onSelectLine }) {
   const theme = useTheme();
   const { t, language } = useTranslation();
-  const { isWide, isShort } = useWindowClass();
+  const { isTablet } = useWindowClass();
   const lines = getSpectralLines(z);
   const index = lines.indexOf(line);
   useAnnouncement(describeLine(line, t, language));
@@ -54,7 +54,7 @@ export function LineStepper({ selection: { z, line }, onSelectLine }) {
         <Text
           isTabular
           maxFontSizeMultiplier={MAX_READOUT_SCALE}
-          preset={isWide && !isShort ? 'display' : 'title'}
+          preset={isTablet ? 'display' : 'title'}
           style={styles.text}
         >
           {formatWavelength(line, language)}

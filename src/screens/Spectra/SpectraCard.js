@@ -9,17 +9,18 @@ import { LineStepper } from './LineStepper';
 import { SpectrumPlot } from './SpectrumPlot';
 
 // The share of the window's height that the bands take together.
-const PORTRAIT_HEIGHT_FRACTION = 0.24;
-const LANDSCAPE_HEIGHT_FRACTION = 0.36;
+function getHeightFraction({ isLandscape, isShort }) {
+  if (!isLandscape) return 0.24;
+  return isShort ? 0.3 : 0.42;
+}
 
 /** The stacked spectra of `atomicNumbers`, and the selected line under them. */
 export function SpectraCard({ atomicNumbers, isAbsorption, selection, onSelectLine }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const { isLandscape } = useWindowClass();
-  const heightFraction = isLandscape ? LANDSCAPE_HEIGHT_FRACTION : PORTRAIT_HEIGHT_FRACTION;
+  const heightFraction = getHeightFraction(useWindowClass());
   return (
-    <Card style={styles.card}>
+    <Card testID="spectra-card" style={styles.card}>
       {atomicNumbers.map((z) => (
         <SpectrumPlot
           key={z}

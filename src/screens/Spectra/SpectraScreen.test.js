@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
@@ -18,7 +19,9 @@ const getSelectedLine = () => screen.getByTestId('selected-line');
 const getBand = (name) => screen.getByRole('img', { name });
 
 function getLineLabels() {
-  const labels = screen.getAllByText(/^\d{3}\.\d$/, { includeHiddenElements: true });
+  const labels = within(screen.getByTestId('spectra-card')).getAllByText(/^\d{3}\.\d$/, {
+    includeHiddenElements: true,
+  });
   return labels.flatMap((label) => label.children);
 }
 
@@ -69,7 +72,9 @@ describe('the band', () => {
 describe('selecting a line', () => {
   test('a tap on the band selects the nearest line', async () => {
     const x = getBandFraction(495) * WINDOW_WIDTH;
-    await act(() => fireGestureHandler(getByGestureTestId('spectrum-tap-1'), [{ x }]));
+    await act(() =>
+      fireGestureHandler(getByGestureTestId('spectrum-tap-1'), [{ state: State.ACTIVE, x }]),
+    );
     expect(getSelectedLine()).toHaveTextContent(/^486\.133 nm/);
   });
 
