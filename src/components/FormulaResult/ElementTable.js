@@ -10,18 +10,23 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 const LEADING_WIDTH = 40;
+// Larger titles would push the last column to a line of its own.
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 function getNameWidth(rows) {
   const widths = rows.map(({ name }) => estimateTextWidth(name, TEXT_PRESETS.chip.fontSize));
   return LEADING_WIDTH + Math.max(...widths);
 }
 
-function getColumnWidth(title, values) {
+function getColumnWidth(title, values, fontScale) {
   // Tabular figures all have the width of a zero.
   const longestValue = '0'.repeat(Math.max(...values.map(({ length }) => length)));
   return Math.max(
-    estimateTextWidth(title, TEXT_PRESETS.caption.fontSize),
-    estimateTextWidth(longestValue, TEXT_PRESETS.body.fontSize),
+    estimateTextWidth(
+      title,
+      TEXT_PRESETS.caption.fontSize * Math.min(fontScale, MAX_TITLE_FONT_SCALE),
+    ),
+    estimateTextWidth(longestValue, TEXT_PRESETS.body.fontSize * fontScale),
   );
 }
 
@@ -40,7 +45,7 @@ export function ElementTable({ columnTitles, rows, strongColumnIndexes }) {
   const nameStyle = [styles.name, { minWidth: nameWidth }];
   const cellStyles = columnTitles.map((title, index) => {
     const values = rows.map((row) => row.values[index]);
-    return [styles.cell, { minWidth: getColumnWidth(title, values) * fontScale }];
+    return [styles.cell, { minWidth: getColumnWidth(title, values, fontScale) }];
   });
 
   function renderCells({ leading, name, values }) {
@@ -72,12 +77,23 @@ export function ElementTable({ columnTitles, rows, strongColumnIndexes }) {
     <View style={styles.table}>
       {/* Each row's label names its values, so a screen reader skips the titles. */}
       <View aria-hidden style={[styles.line, styles.header]}>
-        <Text preset="caption" color="textSecondary" style={nameStyle}>
+        <Text
+          preset="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={nameStyle}
+        >
           {t('formula.element')}
         </Text>
         <View style={styles.values}>
           {columnTitles.map((title, index) => (
-            <Text key={title} preset="caption" color="textSecondary" style={cellStyles[index]}>
+            <Text
+              key={title}
+              preset="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              style={cellStyles[index]}
+            >
               {title}
             </Text>
           ))}

@@ -55,6 +55,12 @@ test('a decimal mark alone is not yet an error', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
+test('a long result limits its text size, so that its exponent stays in the field', async () => {
+  await openConverter();
+  await enterText(GRAMS_LABEL, '1e-12');
+  expect(screen.getByLabelText(MOLES_LABEL).props.maxFontSizeMultiplier).toBeLessThan(1.5);
+});
+
 test('the fields scroll to the top when the keyboard opens', async () => {
   const fieldsY = 600;
   await openConverter();
