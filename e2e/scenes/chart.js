@@ -28,6 +28,14 @@ export const SCENES = [
       await app.pressButton(app.t('common.zoomIn'));
     },
   },
+  {
+    name: 'chart-from-isotope',
+    async show(app) {
+      await app.pressElement('H');
+      await app.pressTab(app.t('detail.tab.isotopes'));
+      await app.page.getByRole('button').getByText('²H', { exact: true }).click();
+    },
+  },
   { name: 'chart-chain', show: (app) => showChain(app, 'U-238') },
   { name: 'chart-chain-fission', show: (app) => showChain(app, 'Og-294') },
   { name: 'chart-chain-unknown', show: (app) => showChain(app, 'Md-245') },

@@ -79,5 +79,5 @@ export function CellLabels({ layout, camera, chain }) {
 
 const styles = StyleSheet.create({
   cell: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  detail: { textAlign: 'center' },
+  detail: { paddingHorizontal: 2, textAlign: 'center' },
 });

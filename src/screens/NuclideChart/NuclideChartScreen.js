@@ -18,7 +18,7 @@ const MIN_SIDE_PANE_WIDTH = 312;
 // The chart's share of the window's height when it is above the details.
 const PHONE_CHART_FRACTION = 0.45;
 const TABLET_CHART_FRACTION = 0.58;
-const MIN_CHART_HEIGHT = 290;
+const MIN_CHART_HEIGHT = 272;
 
 export function NuclideChartScreen({ route }) {
   const theme = useTheme();
