@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TARGET_SIZE, SPACING } from '../../../constants/spacing';
@@ -10,6 +10,7 @@ import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useDetailLayout } from './useDetailLayout';
+import { useTextScale } from './useTextScale';
 
 // The widest padding at which the English titles fit a 390-point screen.
 const TAB_PADDING = 7;
@@ -18,7 +19,7 @@ const TAB_PADDING = 7;
 export function DetailTabs({ tabIds, selectedId, onSelect }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const { t } = useTranslation();
   const { hasSideHeader } = useDetailLayout();
   const isMotionReduced = useReducedMotion();
@@ -63,7 +64,7 @@ export function DetailTabs({ tabIds, selectedId, onSelect }) {
                 isSelected={isSelected}
                 onPress={() => onSelect(tabId)}
                 onLayout={({ nativeEvent }) => recordCenter(tabId, nativeEvent.layout)}
-                style={[styles.tab, { paddingHorizontal: TAB_PADDING * fontScale }]}
+                style={[styles.tab, { paddingHorizontal: TAB_PADDING * textScale }]}
               >
                 <Text preset="label" color={isSelected ? 'text' : 'textSecondary'}>
                   {title}

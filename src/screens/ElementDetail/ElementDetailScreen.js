@@ -21,14 +21,15 @@ import { PropertiesTab } from './Properties/PropertiesTab';
 import { useDetailLayout } from './useDetailLayout';
 import { useElementSwipe } from './useElementSwipe';
 
-const TAB_COMPONENTS = {
-  overview: OverviewTab,
-  properties: PropertiesTab,
-  electrons: ElectronsTab,
-  isotopes: IsotopesTab,
-  history: HistoryTab,
+// With Metro's inline requires, a tab's code first runs when the tab is first shown.
+const TAB_RENDERERS = {
+  overview: (element) => <OverviewTab element={element} />,
+  properties: (element) => <PropertiesTab element={element} />,
+  electrons: (element) => <ElectronsTab element={element} />,
+  isotopes: (element) => <IsotopesTab element={element} />,
+  history: (element) => <HistoryTab element={element} />,
 };
-const TAB_IDS = Object.keys(TAB_COMPONENTS);
+const TAB_IDS = Object.keys(TAB_RENDERERS);
 
 export function ElementDetailScreen({ navigation, route }) {
   const styles = useStyles();
@@ -45,7 +46,6 @@ export function ElementDetailScreen({ navigation, route }) {
   // From iOS 26 a swipe anywhere goes back by default; here only one from the edge may.
   useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
-  const TabContent = TAB_COMPONENTS[tabId];
   const pager = <ElementPager element={element} onSelect={showElement} />;
 
   return (
@@ -56,7 +56,7 @@ export function ElementDetailScreen({ navigation, route }) {
           <View style={styles.body}>
             <DetailTabs tabIds={TAB_IDS} selectedId={tabId} onSelect={setTabId} />
             <Animated.View style={[styles.fill, { paddingRight: insets.right }, contentStyle]}>
-              <TabContent element={element} />
+              {TAB_RENDERERS[tabId](element)}
             </Animated.View>
             {!hasSideHeader && pager}
           </View>

@@ -6,6 +6,7 @@ import { MiniTable } from '../../components/MiniTable';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../hooks/useTheme';
 import { useDetailLayout } from './useDetailLayout';
+import { useTextScale } from './useTextScale';
 
 const THUMBNAIL_WIDTH = 168;
 // The text goes under the table when less than this is left beside it, at the default text size.
@@ -22,7 +23,8 @@ const TWO_COLUMN_GUTTER_WIDTH = 7 * SPACING.lg;
  */
 export function MiniTableCard({ element, label, getFill, children }) {
   const theme = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const { hasTwoColumns } = useDetailLayout();
   const minTextWidth = LONG_WORD_PATTERN.test(children) ? MIN_LONG_WORD_TEXT_WIDTH : MIN_TEXT_WIDTH;
   const columnWidth = (Math.min(width, MAX_CONTENT_WIDTH) - TWO_COLUMN_GUTTER_WIDTH) / 2;
@@ -39,7 +41,7 @@ export function MiniTableCard({ element, label, getFill, children }) {
         getFill={getMarkedFill}
         label={label}
       />
-      <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
+      <View style={[styles.text, { flexBasis: minTextWidth * textScale }]}>
         <Text>{children}</Text>
       </View>
     </Card>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ROUTES } from '../../../../constants/routes';
 import { RADIUS, SPACING } from '../../../../constants/spacing';
@@ -18,6 +18,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles, useTheme } from '../../../hooks/useTheme';
 import { useTranslation } from '../../../hooks/useTranslation';
+import { useTextScale } from '../useTextScale';
 
 // In points at the default text size. With less room the row's fields wrap.
 const MIN_DECAY_WIDTH = 124;
@@ -42,7 +43,7 @@ export const IsotopeRow = memo(function IsotopeRow({ isotope, category }) {
   const theme = useTheme();
   const navigation = useNavigation();
   const { t, language } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const { fill, text, strong } = theme.category[category];
   const { z, massNumber } = isotope;
 
@@ -65,7 +66,7 @@ export const IsotopeRow = memo(function IsotopeRow({ isotope, category }) {
             {formatNuclideSymbol(isotope)}
           </Text>
         </View>
-        <View style={[styles.decay, decay !== null && { flexBasis: MIN_DECAY_WIDTH * fontScale }]}>
+        <View style={[styles.decay, decay !== null && { flexBasis: MIN_DECAY_WIDTH * textScale }]}>
           <Text preset={isNatural ? 'bodyStrong' : 'body'}>
             {halfLife ?? `${MISSING_VALUE} ${t('common.notDetermined')}`}
           </Text>
