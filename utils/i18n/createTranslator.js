@@ -2,6 +2,8 @@ import { I18n } from 'i18n-js';
 
 import { DEFAULT_LANGUAGE } from '../../constants/languages';
 
+const LANGUAGES_WITHOUT_PLURALS = ['zh-Hant', 'ja', 'ko'];
+
 // Hermes has no Intl.PluralRules. i18n-js's own rule fits English, German and Spanish; Chinese,
 // Japanese and Korean strings have only the form "other".
 function getFrenchPluralForms(_i18n, count) {
@@ -18,5 +20,6 @@ export function createTranslator(translations, language) {
     { locale: language, defaultLocale: DEFAULT_LANGUAGE, enableFallback: true },
   );
   i18n.pluralization.register('fr', getFrenchPluralForms);
+  for (const code of LANGUAGES_WITHOUT_PLURALS) i18n.pluralization.register(code, () => ['other']);
   return (key, params) => i18n.t(key, params);
 }

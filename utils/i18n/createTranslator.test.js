@@ -19,3 +19,11 @@ test.each([
 ])('chooses the plural form in %p for %p', (language, count, expected) => {
   expect(createTranslator(TRANSLATIONS, language)('items', { count })).toBe(expected);
 });
+
+test.each(['zh-Hant', 'ja', 'ko'])('%s uses the form "other" for a count of 1', (language) => {
+  const translations = {
+    en: { days: { one: '%{count} day', other: '%{count} days' } },
+    [language]: { days: { other: '%{count} 日' } },
+  };
+  expect(createTranslator(translations, language)('days', { count: 1 })).toBe('1 日');
+});
