@@ -1,9 +1,6 @@
 import { getElement } from '../dataset/elements';
 import { findPrincipalIsotope } from './findNuclides';
-
-function formatQuery(z, massNumber) {
-  return `${getElement(z).symbol}-${massNumber}`;
-}
+import { formatNuclideQuery } from './formatNuclide';
 
 /** Returns the message for an `error` of parseNuclideQuery. */
 export function describeQueryError({ code, z, massNumber, ...limits }, t, language) {
@@ -12,6 +9,6 @@ export function describeQueryError({ code, z, massNumber, ...limits }, t, langua
   return t(key, {
     ...limits,
     name: getElement(z).names[language],
-    example: formatQuery(z, massNumber ?? findPrincipalIsotope(z).massNumber),
+    example: formatNuclideQuery(massNumber ? { z, massNumber } : findPrincipalIsotope(z)),
   });
 }

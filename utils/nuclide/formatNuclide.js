@@ -26,6 +26,11 @@ export function formatNuclideSymbol({ z, massNumber, isIsomer }) {
   return `${toSuperscript(massNumber)}${isIsomer ? 'ᵐ' : ''}${getElement(z).symbol}`;
 }
 
+/** Returns the ground state as it is typed: "U-238". */
+export function formatNuclideQuery({ z, massNumber }) {
+  return `${getElement(z).symbol}-${massNumber}`;
+}
+
 /** Returns the name in `language`: "Uranium-238". */
 export function formatNuclideName({ z, massNumber, isIsomer }, t, language) {
   return t('nuclide.name', {

@@ -5,7 +5,7 @@ import { EXAMPLE_NUCLIDES } from '../../../constants/nuclideChart';
 import { SPACING } from '../../../constants/spacing';
 import { getNuclide } from '../../../utils/dataset/nuclides';
 import { describeQueryError } from '../../../utils/nuclide/describeQueryError';
-import { formatNuclideName, formatNuclideSymbol } from '../../../utils/nuclide/formatNuclide';
+import { formatNuclideQuery } from '../../../utils/nuclide/formatNuclide';
 import { parseNuclideQuery } from '../../../utils/nuclide/parseNuclideQuery';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -77,8 +77,7 @@ export function GoToDialog({ onSelect, onDismiss }) {
             <Button
               key={example.z}
               variant="secondary"
-              title={formatNuclideSymbol(example)}
-              label={formatNuclideName(example, t, language)}
+              title={formatNuclideQuery(example)}
               onPress={() => selectNuclide(example)}
               style={styles.example}
             />
@@ -95,5 +94,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
   examples: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  example: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  example: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

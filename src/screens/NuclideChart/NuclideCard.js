@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../../constants/spacing';
+import { MIN_TARGET_SIZE, SPACING } from '../../../constants/spacing';
 import { getElement } from '../../../utils/dataset/elements';
 import { describeBranches } from '../../../utils/nuclide/describeDecay';
 import {
@@ -45,17 +45,19 @@ export function NuclideCard({ nuclide, onStep }) {
 
   return (
     <ListCard testID="nuclide-card">
-      <Touchable
-        label={t('chart.openElement', { nuclide: name, name: element.names[language] })}
-        onPress={() => openElement(nuclide.z)}
-        style={styles.header}
-      >
+      <View style={styles.header}>
         <ElementTile element={element} />
-        <Text preset="headline" style={styles.name}>
-          {name}
-        </Text>
-        <Icon name="chevron-forward" size={20} color={theme.textSecondary} />
-      </Touchable>
+        <Touchable
+          label={t('chart.openElement', { nuclide: name, name: element.names[language] })}
+          onPress={() => openElement(nuclide.z)}
+          style={styles.link}
+        >
+          <Text preset="headline" style={styles.name}>
+            {name}
+          </Text>
+          <Icon name="chevron-forward" size={20} color={theme.textSecondary} />
+        </Touchable>
+      </View>
       <NucleonSteppers nuclide={nuclide} onStep={onStep} />
       <View style={styles.quantities}>
         <Quantity
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
+  link: { flex: 1, minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1 },
   quantities: {
     flexDirection: 'row',

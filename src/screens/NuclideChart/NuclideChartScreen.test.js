@@ -171,7 +171,7 @@ describe('Go to', () => {
   test('selects an example', async () => {
     await openChart();
     await pressButton('Go to nuclide');
-    await pressButton('Iodine-131');
+    await pressButton('I-131');
     expect(getCard()).toHaveTextContent(/Iodine-131/);
   });
 });
