@@ -2,10 +2,14 @@ import { getElementBySymbol } from '../../utils/dataset/elements';
 
 const openFavourites = (app) => app.pressTab(app.t('tabs.favourites'));
 
+function getRemoveNeonButton(app) {
+  const name = getElementBySymbol('Ne').names[app.language];
+  return app.getControl('button', app.t('favourites.remove', { name }));
+}
+
 async function removeNeon(app) {
   await openFavourites(app);
-  const name = getElementBySymbol('Ne').names[app.language];
-  await app.pressButton(app.t('favourites.remove', { name }));
+  await getRemoveNeonButton(app).click();
 }
 
 export const SCENES = [
@@ -16,11 +20,12 @@ export const SCENES = [
     scenario: 'Sample records',
     async show(app) {
       await openFavourites(app);
-      const row = app.getElementButton('Ne');
-      await row.hover();
-      const { x, y, width, height } = await row.boundingBox();
+      const { x, y, width } = await getRemoveNeonButton(app).boundingBox();
+      // Starts beside the button: a browser, unlike a phone, shows a dragged control as pressed.
+      const startX = x + width + 2;
+      await app.page.mouse.move(startX, y);
       await app.page.mouse.down();
-      await app.page.mouse.move(x + width / 2 - 100, y + height / 2, { steps: 10 });
+      await app.page.mouse.move(startX - 100, y, { steps: 10 });
     },
   },
   { name: 'favourites-undo', scenario: 'Sample records', show: removeNeon },

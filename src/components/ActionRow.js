@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/spacing';
 import { useTheme } from '../hooks/useTheme';
@@ -7,21 +7,14 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A ListCard row that opens something or, with `isDestructive`, deletes something. */
-export function ActionRow({ icon, title, description, isDestructive = false, onPress }) {
+export function ActionRow({ icon, title, isDestructive = false, onPress }) {
   const theme = useTheme();
   return (
-    <Touchable label={title} accessibilityHint={description} onPress={onPress} style={styles.row}>
+    <Touchable label={title} onPress={onPress} style={styles.row}>
       <Icon name={icon} color={isDestructive ? theme.danger : theme.accent} />
-      <View style={styles.texts}>
-        <Text preset="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        {description !== undefined && (
-          <Text preset="caption" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </View>
+      <Text preset="bodyStrong" color={isDestructive ? 'danger' : 'text'} style={styles.title}>
+        {title}
+      </Text>
       {!isDestructive && <Icon name="chevron-forward" size={18} color={theme.textSecondary} />}
     </Touchable>
   );
@@ -35,5 +28,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 14,
   },
-  texts: { flex: 1, gap: 2 },
+  title: { flex: 1 },
 });

@@ -25,7 +25,6 @@ export function ResetRow() {
         isDestructive
         icon="trash-outline"
         title={t('settings.reset.title')}
-        description={t('settings.reset.description')}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

@@ -40,7 +40,6 @@ export function SettingsScreen() {
               <ActionRow
                 icon="information-circle-outline"
                 title={t('about.title')}
-                description={t('settings.aboutDescription')}
                 onPress={() => navigation.navigate(ROUTES.about)}
               />
             </ListCard>
