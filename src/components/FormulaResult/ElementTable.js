@@ -1,13 +1,11 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { MIN_CARD_CONTENT_WIDTH, MIN_TARGET_SIZE, SPACING } from '../../../constants/spacing';
+import { MIN_CARD_CONTENT_WIDTH, SPACING } from '../../../constants/spacing';
 import { MAX_FONT_SCALE, TEXT_PRESETS } from '../../../constants/typography';
 import { estimateTextWidth } from '../../../utils/format/fitFontSize';
-import { useOpenElement } from '../../hooks/useOpenElement';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
 const LEADING_WIDTH = 40;
 // Larger titles would push the last column to a line of its own.
@@ -31,14 +29,13 @@ function getColumnWidth(title, values, fontScale) {
 }
 
 /**
- * A table with a row for each element, which opens its details. `rows` is
- * `[{z?, label, leading, name, values}]`, with a text in `values` for each of `columnTitles`. Where the
- * width or the text size leaves no room, the values move to a line below the name.
+ * A table with a row for each element. `rows` is `[{label, leading?, name, values}]`, with a text in
+ * `values` for each of `columnTitles`. Where the width or the text size leaves no room, the values
+ * move to a line below the name.
  */
 export function ElementTable({ columnTitles, rows, strongColumnIndexes }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const openElement = useOpenElement();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   // Every line reserves the same widths, so that all of them wrap alike and the columns align.
   const nameWidth = Math.min(getNameWidth(rows) * fontScale, MIN_CARD_CONTENT_WIDTH);
@@ -48,9 +45,9 @@ export function ElementTable({ columnTitles, rows, strongColumnIndexes }) {
     return [styles.cell, { minWidth: getColumnWidth(title, values, fontScale) }];
   });
 
-  function renderCells({ leading, name, values }) {
+  function renderRow({ label, leading, name, values }) {
     return (
-      <>
+      <View key={name} accessible role="group" aria-label={label} style={[styles.line, styles.row]}>
         <View style={nameStyle}>
           {leading}
           <Text preset="chip" color="textSecondary" style={styles.nameText}>
@@ -69,7 +66,7 @@ export function ElementTable({ columnTitles, rows, strongColumnIndexes }) {
             </Text>
           ))}
         </View>
-      </>
+      </View>
     );
   }
 
@@ -99,28 +96,7 @@ export function ElementTable({ columnTitles, rows, strongColumnIndexes }) {
           ))}
         </View>
       </View>
-      {rows.map((row) =>
-        row.z ? (
-          <Touchable
-            key={row.name}
-            label={row.label}
-            onPress={() => openElement(row.z)}
-            style={[styles.line, styles.row]}
-          >
-            {renderCells(row)}
-          </Touchable>
-        ) : (
-          <View
-            key={row.name}
-            accessible
-            role="group"
-            aria-label={row.label}
-            style={[styles.line, styles.row]}
-          >
-            {renderCells(row)}
-          </View>
-        ),
-      )}
+      {rows.map(renderRow)}
     </View>
   );
 }
@@ -137,7 +113,7 @@ const useStyles = createThemedStyles((theme) => ({
   },
   header: { paddingBottom: SPACING.sm },
   row: {
-    minHeight: MIN_TARGET_SIZE + SPACING.xs,
+    minHeight: 48,
     paddingVertical: SPACING.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: theme.separator,

@@ -19,7 +19,6 @@ export function AtomCounts({ result }) {
     const element = getElement(z);
     return {
       ...createRow(element.names[language], String(reactants), String(products)),
-      z,
       leading: <ElementTile element={element} size={TILE_SIZE} />,
     };
   });

@@ -26,7 +26,6 @@ export function Breakdown({ rows }) {
     const mass = formatMassValue(row.mass, language);
     const percent = formatMassPercent(row.massPct, language);
     return {
-      z: row.z,
       name,
       label: t('molarMass.rowLabel', { name, atomCount: row.count, mass, percent }),
       values: [String(row.count), mass, percent],

@@ -74,7 +74,7 @@ describe('a result', () => {
 
   test('names each element with its count, mass and share', async () => {
     await openWithFormula('NaCI');
-    const row = screen.getByRole('button', {
+    const row = screen.getByRole('group', {
       name: 'Iodine, count 1, 126.904 g/mol, 78.38% by mass',
     });
     expect(row).toHaveTextContent('IIodine1126.90478.38');
