@@ -2,7 +2,7 @@ import { expect, test } from './support/test';
 
 test('the arrow keys and Enter select a salt', async ({ app, page }) => {
   await app.openTool('solubility');
-  await page.getByRole('button', { name: 'Sodium nitrate' }).focus();
+  await page.getByRole('radio', { name: 'Sodium nitrate' }).focus();
   await page.keyboard.press('ArrowRight');
   await page.keyboard.press('ArrowDown');
   await page.keyboard.press('Enter');
@@ -12,6 +12,6 @@ test('the arrow keys and Enter select a salt', async ({ app, page }) => {
 test("the selected salt's Ksp comes into view on a small phone", async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.openTool('solubility');
-  await page.getByRole('button', { name: 'Silver chloride' }).click();
+  await page.getByRole('radio', { name: 'Silver chloride' }).click();
   await expect(page.getByText('1.77 × 10⁻¹⁰')).toBeInViewport({ ratio: 1 });
 });

@@ -6,7 +6,7 @@ function createSaltScene(name, cation, anion) {
     name,
     async show(app) {
       await app.openTool('solubility');
-      await app.pressButton(getSaltLabel(getSolubilityCell(cation, anion), app.t));
+      await app.pressControl('radio', getSaltLabel(getSolubilityCell(cation, anion), app.t));
     },
   };
 }

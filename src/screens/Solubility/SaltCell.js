@@ -43,7 +43,8 @@ export const SaltCell = memo(function SaltCell({
     <Touchable
       ref={registerNode}
       label={getSaltLabel(cell, t)}
-      accessibilityState={{ selected: isSelected }}
+      role="radio"
+      aria-checked={isSelected}
       hitSlop={CELL_INSET}
       onPress={() => onSelect(cell)}
       onKeyboardFocus={linkNeighbors}

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { getAnnouncements, openTool, pressButton } from '../../../dev/testing/interactions';
+import { getAnnouncements, openTool, pressControl } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const CELL_LABEL_PATTERN = /⁺ and .+⁻: /;
 
 const getCard = () => screen.getByTestId('salt-card');
-const getCells = () => screen.getAllByRole('button', { name: CELL_LABEL_PATTERN });
-const pressSalt = (name) => pressButton(new RegExp(`^${name},`));
+const getCells = () => screen.getAllByRole('radio', { name: CELL_LABEL_PATTERN });
+const pressSalt = (name) => pressControl('radio', new RegExp(`^${name},`));
 
 async function openSolubilityTable(options) {
   await renderApp(options);
@@ -29,7 +29,7 @@ describe('in portrait', () => {
 
   test('the pressed cell is selected', async () => {
     await pressSalt('Barium sulfate');
-    expect(screen.getByRole('button', { name: /^Barium sulfate,/ })).toBeSelected();
+    expect(screen.getByRole('radio', { name: /^Barium sulfate,/ })).toBeChecked();
   });
 
   test('the pressed salt is announced with its Ksp', async () => {

@@ -13,6 +13,8 @@ import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 
 const MODES = ['emission', 'absorption'];
+const TILE_SIZE = 38;
+const TILE_INSET = 5;
 
 function ElementSelector({ z, onOpenPicker, onRemove }) {
   const styles = useStyles();
@@ -22,12 +24,12 @@ function ElementSelector({ z, onOpenPicker, onRemove }) {
   const name = element.names[language];
   return (
     <View style={styles.selector}>
+      <ElementTile element={element} size={TILE_SIZE} style={styles.tile} />
       <Touchable
         label={t('spectra.changeElement', { name })}
         onPress={onOpenPicker}
         style={styles.selectorButton}
       >
-        <ElementTile element={element} size={38} />
         <Text preset="bodyStrong" style={styles.name}>
           {name}
         </Text>
@@ -95,17 +97,20 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: RADIUS.control,
     backgroundColor: theme.surface,
   },
+  // The tile lies under the button, so that the button's label contains all of its own text.
+  tile: { position: 'absolute', left: TILE_INSET },
   selectorButton: {
+    minHeight: TILE_SIZE + 2 * TILE_INSET,
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    padding: 5,
+    paddingLeft: TILE_INSET + TILE_SIZE + SPACING.sm,
     paddingRight: SPACING.sm,
     borderRadius: RADIUS.control,
   },
-  name: { flexGrow: 1, flexShrink: 1, paddingLeft: 2 },
+  name: { flexGrow: 1, flexShrink: 1 },
   compareButton: { flexGrow: 1 },
   modes: { flexGrow: 1, minWidth: 240, maxWidth: '100%', alignContent: 'stretch' },
 }));
