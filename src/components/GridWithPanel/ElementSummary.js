@@ -1,13 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../../constants/spacing';
+import { SPACING } from '../../../constants/spacing';
 import { useOpenElement } from '../../hooks/useOpenElement';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { ElementTile } from '../ElementTile';
-import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
 // The value is already one and a half times the size of body text.
 const MAX_VALUE_FONT_SCALE = 1.4;
@@ -18,15 +17,15 @@ export function ElementSummary({ element, caption, value }) {
   const { t, language } = useTranslation();
   const openElement = useOpenElement();
   const name = element.names[language];
+  const handlePress = () => openElement(element.z);
   return (
-    <Touchable
-      label={t('common.openElement', { name })}
-      accessibilityValue={{ text: value }}
-      accessibilityHint={caption}
-      onPress={() => openElement(element.z)}
-      style={styles.row}
-    >
-      <View style={styles.content}>
+    <View style={styles.row}>
+      {/* A screen reader reads this as text; pressing it only widens the button's target. */}
+      <Pressable
+        tabIndex={-1}
+        onPress={handlePress}
+        style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+      >
         <View style={styles.identity}>
           <ElementTile element={element} />
           <View style={styles.names}>
@@ -43,14 +42,21 @@ export function ElementSummary({ element, caption, value }) {
             {value}
           </Text>
         )}
-      </View>
-      <Icon name="chevron-forward" size={18} color={theme.textSecondary} style={styles.chevron} />
-    </Touchable>
+      </Pressable>
+      <IconButton
+        icon="chevron-forward"
+        size={18}
+        color={theme.textSecondary}
+        label={t('common.openElement', { name })}
+        onPress={handlePress}
+        style={styles.chevron}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, borderRadius: RADIUS.sm },
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.lg },
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -67,5 +73,6 @@ const styles = StyleSheet.create({
   },
   names: { flexShrink: 1 },
   value: { flexShrink: 1 },
-  chevron: { marginRight: -SPACING.xs },
+  pressed: { opacity: 0.6 },
+  chevron: { marginLeft: -SPACING.sm },
 });
