@@ -33,7 +33,7 @@ test('opens the comparison with its element', async () => {
   await renderElementDetail('Gold');
   await pressButton('Compare with another element');
   expect(getHeading('Compare Elements')).toBeOnTheScreen();
-  expect(screen.getByText('Gold')).toBeOnTheScreen();
+  expect(getButton('Change Gold')).toBeOnTheScreen();
 });
 
 describe.each([

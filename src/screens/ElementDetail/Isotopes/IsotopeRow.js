@@ -31,12 +31,6 @@ function formatDecay(isotope, t, language) {
   return branches.map((branch) => formatBranch(branch, t, language)).join('\u00A0· ');
 }
 
-function describeFields(valuesByKey, t) {
-  return Object.entries(valuesByKey)
-    .filter(([, value]) => value !== null)
-    .map(([key, value]) => t('detail.isotopes.field', { label: t(`nuclide.${key}`), value }));
-}
-
 /** An isotope's half-life, decay and abundance. A press shows it in the nuclide chart. */
 export const IsotopeRow = memo(function IsotopeRow({ isotope, category }) {
   const styles = useStyles();
@@ -47,15 +41,18 @@ export const IsotopeRow = memo(function IsotopeRow({ isotope, category }) {
   const { fill, text, strong } = theme.category[category];
   const { z, massNumber } = isotope;
 
-  const halfLife = formatHalfLife(isotope, t, language);
+  const symbol = formatNuclideSymbol(isotope);
+  const halfLife =
+    formatHalfLife(isotope, t, language) ?? `${MISSING_VALUE} ${t('common.notDetermined')}`;
   const decay = formatDecay(isotope, t, language);
   const abundance = formatAbundance(isotope, t, language);
   const isNatural = abundance !== null;
-  const fields = { halfLife: halfLife ?? t('common.notDetermined'), decay, abundance };
+  // The label repeats the visible text unbroken, so that voice control can match it.
+  const labelParts = [formatNuclideName(isotope, t, language), symbol, halfLife, decay, abundance];
 
   return (
     <Touchable
-      label={[formatNuclideName(isotope, t, language), ...describeFields(fields, t)].join('; ')}
+      label={labelParts.filter((part) => part !== null).join('; ')}
       accessibilityHint={t('detail.isotopes.openChart')}
       onPress={() => navigation.navigate(ROUTES.nuclideChart, { z, massNumber })}
       style={styles.row}
@@ -63,13 +60,11 @@ export const IsotopeRow = memo(function IsotopeRow({ isotope, category }) {
       <View style={styles.fields}>
         <View style={[styles.badge, isNatural && { backgroundColor: fill }]}>
           <Text preset="headline" style={isNatural && { color: text }}>
-            {formatNuclideSymbol(isotope)}
+            {symbol}
           </Text>
         </View>
         <View style={[styles.decay, decay !== null && { flexBasis: MIN_DECAY_WIDTH * textScale }]}>
-          <Text preset={isNatural ? 'bodyStrong' : 'body'}>
-            {halfLife ?? `${MISSING_VALUE} ${t('common.notDetermined')}`}
-          </Text>
+          <Text preset={isNatural ? 'bodyStrong' : 'body'}>{halfLife}</Text>
           {decay !== null && (
             <Text preset="caption" color="textSecondary">
               {decay}
