@@ -1,6 +1,5 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 
-import { MAX_HISTORY_ENTRIES } from '../../../constants/storage';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -9,7 +8,8 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { useActions, useAppStore } from '../../store/useAppStore';
 import { HistoryRow } from './HistoryRow';
 
-const FIRST_RENDER_ROW_COUNT = 10;
+const FIRST_RENDER_ROW_COUNT = 3;
+const BATCH_ROW_COUNT = 10;
 
 /** The saved calculations, newest first. A row calls `onOpen(formula)`. */
 export const History = memo(function History({ onOpen }) {
@@ -17,8 +17,13 @@ export const History = memo(function History({ onOpen }) {
   const history = useAppStore((state) => state.history);
   const { clearHistory } = useActions();
   const [isConfirming, setIsConfirming] = useState(false);
-  // The rows below the fold render in the background, after the screen has been drawn.
-  const rowCount = useDeferredValue(MAX_HISTORY_ENTRIES, FIRST_RENDER_ROW_COUNT);
+  const [rowCount, setRowCount] = useState(FIRST_RENDER_ROW_COUNT);
+  const hasPendingRows = rowCount < history.length;
+
+  // A row's swipe gesture is slow to mount, so most rows follow in batches after the first render.
+  useEffect(() => {
+    if (hasPendingRows) startTransition(() => setRowCount(rowCount + BATCH_ROW_COUNT));
+  }, [hasPendingRows, rowCount]);
 
   function handleConfirm() {
     setIsConfirming(false);
