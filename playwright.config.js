@@ -19,5 +19,6 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.js' },
     { name: 'screenshots', testMatch: 'captureScreenshots.js' },
+    { name: 'benchmark', testDir: 'benchmarks', testMatch: 'measureScreens.js' },
   ],
 });
