@@ -19,3 +19,9 @@ done
 chinese_names=$(node -p "require('$(realpath "$output_directory/../dataset.json")').elements.map((element) => element.names['zh-Hant']).join('')")
 pyftsubset "$noto_collection" --font-number=3 --text="$chinese_names" --layout-features='' \
   --name-IDs='*' --no-hinting --output-file="$output_directory/NotoSansCJKtc-ElementNames.otf"
+
+cd "$output_directory/../.."
+icon_code_points=$(grep -o '0x[0-9a-f]*' constants/icons.js | paste -sd, -)
+pyftsubset "$(find node_modules/@expo/vector-icons -name Ionicons.ttf)" \
+  --unicodes="$icon_code_points" --layout-features='' --name-IDs='*' --no-hinting \
+  --output-file=assets/fonts/Ionicons-Subset.ttf

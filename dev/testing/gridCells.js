@@ -7,12 +7,12 @@ const getElementName = (cell) => getLabel(cell).split(',')[0];
 
 /** Returns the cell of the element with the English `name` in a PeriodicGrid. */
 export function getCell(name) {
-  return screen.getByRole('button', { name: new RegExp(`^${name}, \\d+, `) });
+  return screen.getByRole('radio', { name: new RegExp(`^${name}, \\d+, `) });
 }
 
 /** Returns the names of the elements whose cell's label matches `labelPattern`, in row order. */
 export function getCellNames(labelPattern) {
-  return screen.queryAllByRole('button', { name: labelPattern }).map(getElementName);
+  return screen.queryAllByRole('radio', { name: labelPattern }).map(getElementName);
 }
 
 /**
@@ -20,7 +20,7 @@ export function getCellNames(labelPattern) {
  * creates new child elements, so the identity of `children` tells it from a memoised cell.
  */
 export async function getRenderedCellNames(action) {
-  const cells = screen.getAllByRole('button', { name: CELL_LABEL_PATTERN });
+  const cells = screen.getAllByRole('radio', { name: CELL_LABEL_PATTERN });
   const previousChildren = cells.map((cell) => cell.props.children);
   await action();
   return cells

@@ -4,5 +4,5 @@ import { getElementBySymbol } from '../../utils/dataset/elements';
 export function pressCell({ page, t, language }, symbol) {
   const { names, z } = getElementBySymbol(symbol);
   const labelPrefix = t('common.elementValueLabel', { name: names[language], z, value: '' });
-  return page.getByRole('button', { name: new RegExp(`^${labelPrefix}`) }).click();
+  return page.getByRole('radio', { name: new RegExp(`^${labelPrefix}`) }).click();
 }

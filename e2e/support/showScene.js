@@ -1,5 +1,5 @@
 import { createAppDriver } from './createAppDriver';
-import { enlargeText } from './enlargeText';
+import { enlargeText, overrideFontScale } from './enlargeText';
 
 const SETTLE_MS = 400;
 
@@ -7,6 +7,7 @@ const SETTLE_MS = 400;
 export async function showScene(page, scene, variant) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
+  if (variant.isLargeText) await overrideFontScale(page);
   const app = createAppDriver(page, variant.language);
   await app.startScenario(scene.scenario ?? 'Fresh install');
   await scene.show?.(app);

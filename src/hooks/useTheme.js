@@ -10,6 +10,11 @@ export function useTheme() {
   return use(ThemeContext);
 }
 
+/** Returns the `light` or the `dark` entry of `variants`, by the theme in force. */
+export function useThemeVariant(variants) {
+  return useTheme().isDark ? variants.dark : variants.light;
+}
+
 /** Returns a hook that gives the styles of `createStyles(theme)`, built once for each theme. */
 export function createThemedStyles(createStyles) {
   const stylesByTheme = new Map();

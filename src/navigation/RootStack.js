@@ -42,6 +42,10 @@ const SCREEN_GETTERS = {
   [ROUTES.timeline]: () => TimelineScreen,
 };
 
+// From iOS 26 a swipe anywhere goes back by default, which would take the drags of the tables,
+// sliders and Element Detail. Only a swipe from the edge goes back.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const DOCUMENT_TITLE = { enabled: false };
 
 function createNavigationTheme(theme) {
@@ -65,7 +69,7 @@ export function RootStack() {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
         {Object.entries(SCREEN_GETTERS).map(([name, getComponent]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}

@@ -1,7 +1,7 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 
 import { ELEMENT_NAME_FONT_FAMILY, FONT_FAMILY, FONT_WEIGHTS } from '../../constants/typography';
+import { IconSet } from '../components/Icon';
 
 const INTER = {
   fontFamily: FONT_FAMILY,
@@ -20,6 +20,6 @@ export function loadFonts() {
       ELEMENT_NAME_FONT_FAMILY,
       require('../../assets/fonts/NotoSansCJKtc-ElementNames.otf'),
     ),
-    Ionicons.loadFont(),
+    IconSet.loadFont(),
   ]);
 }

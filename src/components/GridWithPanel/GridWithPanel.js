@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/spacing';
@@ -17,13 +15,9 @@ import { useHasSidePanel } from './useHasSidePanel';
  * nodes `controls` and `details`, and the text `note`. In portrait, `toolbar` is above the table.
  */
 export function GridWithPanel({ title, ...layoutProps }) {
-  const navigation = useNavigation();
   const [size, handleLayout] = useLayoutSize();
   const hasSidePanel = useHasSidePanel();
   const Layout = hasSidePanel ? SideLayout : StackedLayout;
-
-  // From iOS 26 a swipe anywhere goes back by default, which would compete with a slider's drag.
-  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   return (
     <Screen isScrolling={false} title={hasSidePanel ? null : title}>

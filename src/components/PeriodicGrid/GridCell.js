@@ -63,7 +63,8 @@ export const GridCell = memo(function GridCell({
     <Touchable
       ref={registerNode}
       label={label}
-      accessibilityState={{ selected: isSelected }}
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
       onPress={() => onSelect(element.z)}
       onKeyboardFocus={handleKeyboardFocus}
       style={[

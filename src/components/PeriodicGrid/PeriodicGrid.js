@@ -36,7 +36,8 @@ function useGeometry(layout, scale) {
  * `describeCell(element, digitCount)` returns `{fill, textColor, value, label}`: the colours, the
  * bottom line with at most `digitCount` digits, and what a screen reader says. A cell renders again
  * only when those change, provided that `onSelect(z)` is stable. `renderGap({width, height})` fills
- * the empty area above the transition metals.
+ * the empty area above the transition metals. With `selectedZ`, which may be null, the cells are
+ * radio buttons.
  */
 export function PeriodicGrid({ grid, label, describeCell, selectedZ, onSelect, renderGap }) {
   const { layout, zoom } = grid;
@@ -44,6 +45,7 @@ export function PeriodicGrid({ grid, label, describeCell, selectedZ, onSelect, r
   const { scale } = zoom.camera;
   const geometry = useGeometry(layout, scale);
   const [cellNodesByZ] = useState(() => new Map());
+  const isSelectable = selectedZ !== undefined;
   const rulerProps = { zoom, thickness: layout.rulerThickness, fontSize: layout.rulerFontSize };
   const { x: left, y: top, ...gapSize } = getGridRect(GRID_GAP, layout, scale);
 
@@ -54,7 +56,12 @@ export function PeriodicGrid({ grid, label, describeCell, selectedZ, onSelect, r
       </View>
       <View>
         <Ruler axis="x" ticks={createTicks(GROUP_COUNT, layout.columnWidth)} {...rulerProps} />
-        <ZoomableView zoom={zoom} testID="periodic-grid" role="group" aria-label={label}>
+        <ZoomableView
+          zoom={zoom}
+          testID="periodic-grid"
+          role={isSelectable ? 'radiogroup' : 'group'}
+          aria-label={label}
+        >
           <SharpLayer
             camera={{ scale, x: 0, y: 0 }}
             width={layout.contentWidth * scale}
@@ -65,7 +72,7 @@ export function PeriodicGrid({ grid, label, describeCell, selectedZ, onSelect, r
                 key={element.z}
                 element={element}
                 name={element.names[language]}
-                isSelected={element.z === selectedZ}
+                isSelected={isSelectable ? element.z === selectedZ : undefined}
                 geometry={geometry}
                 cellNodesByZ={cellNodesByZ}
                 onSelect={onSelect}

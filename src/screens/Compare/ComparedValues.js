@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SERIES_COLORS } from '../../../constants/compare';
 import { SPACING } from '../../../constants/spacing';
 import { Bar } from '../../components/Bar';
 import { MISSING_VALUE } from '../../components/PropertyRow';
 import { Text } from '../../components/Text';
+import { useThemeVariant } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useSeriesColors } from './useSeriesColors';
 
 function ValueRow({ element, entry: { text, fraction = null, noteKey }, color }) {
   const { t, language } = useTranslation();
@@ -41,7 +42,7 @@ function ValueRow({ element, entry: { text, fraction = null, noteKey }, color })
  * `elements`; an entry with a `fraction` gets a bar.
  */
 export function ComparedValues({ title, qualifier, elements, entries }) {
-  const seriesColors = useSeriesColors();
+  const seriesColors = useThemeVariant(SERIES_COLORS);
   return (
     <View style={styles.block}>
       <View style={styles.header}>

@@ -1,15 +1,14 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { MAX_COMPARED_COUNT } from '../../../constants/compare';
+import { MAX_COMPARED_COUNT, SERIES_COLORS } from '../../../constants/compare';
 import { RADIUS, SPACING } from '../../../constants/spacing';
 import { fitFontSize } from '../../../utils/format/fitFontSize';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { GraphicText } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { createThemedStyles, useTheme, useThemeVariant } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useSeriesColors } from './useSeriesColors';
 
 const TILE_PADDING = 10;
 const LABEL_FONT_SIZE = 14;
@@ -97,7 +96,7 @@ function Slot({ element, seriesColor, textWidth, onChoose, onRemove }) {
 /** The compared elements side by side, and a slot to add one. Calls `onChoose(slotIndex)`. */
 export function ElementSlots({ elements, onChoose, onRemove }) {
   const styles = useStyles();
-  const seriesColors = useSeriesColors();
+  const seriesColors = useThemeVariant(SERIES_COLORS);
   const { width } = useWindowDimensions();
   const slotCount = Math.min(elements.length + 1, MAX_COMPARED_COUNT);
   const slotWidth = (width - 2 * SPACING.lg - (slotCount - 1) * SPACING.sm) / slotCount;

@@ -1,18 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SERIES_COLORS } from '../../../constants/compare';
 import { SPACING } from '../../../constants/spacing';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { Spectrum } from '../../components/Spectrum';
 import { Text } from '../../components/Text';
 import { WavelengthAxis } from '../../components/WavelengthAxis';
+import { useThemeVariant } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useSeriesColors } from './useSeriesColors';
 
 /** The emission spectra of `elements`, one above the other on a shared wavelength scale. */
 export function StackedSpectra({ elements }) {
   const { t, language } = useTranslation();
-  const seriesColors = useSeriesColors();
+  const seriesColors = useThemeVariant(SERIES_COLORS);
   return (
     <Section title={t('compare.section.spectra')}>
       <Card style={styles.card}>

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -42,9 +42,6 @@ export function ElementDetailScreen({ navigation, route }) {
   const showElement = (z) => navigation.setParams({ z });
   const { gesture, pressGuard, contentStyle } = useElementSwipe(element.z, showElement);
   useAnnouncement(getElementLabel(element, t, language));
-
-  // From iOS 26 a swipe anywhere goes back by default; here only one from the edge may.
-  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   const pager = <ElementPager element={element} onSelect={showElement} />;
 

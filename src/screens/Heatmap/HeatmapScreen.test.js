@@ -23,7 +23,7 @@ test('gives the highest value the last colour of the scale', async () => {
 
 test('shows a missing value as a grey cell with a dash', async () => {
   await openHeatmap();
-  const cell = screen.getByRole('button', { name: 'Helium, 2, not determined' });
+  const cell = screen.getByRole('radio', { name: 'Helium, 2, not determined' });
   expect(cell).toHaveStyle({ backgroundColor: PALETTES.light.surfaceMuted });
   expect(cell).toHaveTextContent('2He—');
 });

@@ -1,6 +1,7 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DECAY_COLORS } from '../../../constants/decayColors';
 import { MIN_CELL_SIZES } from '../../../constants/nuclideChart';
 import { getElement } from '../../../utils/dataset/elements';
 import {
@@ -15,8 +16,8 @@ import { formatHalfLife, formatNuclideSymbol } from '../../../utils/nuclide/form
 import { MISSING_VALUE } from '../../components/PropertyRow';
 import { GraphicText } from '../../components/Text';
 import { SharpLayer } from '../../components/ZoomableView/ZoomableView';
+import { useThemeVariant } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useDecayColors } from './useDecayColors';
 
 /** Returns the texts that fit a cell of `cellSize`, with font sizes as fractions of that size. */
 function describeCell(nuclide, cellSize, t, language) {
@@ -35,7 +36,7 @@ function describeCell(nuclide, cellSize, t, language) {
 
 const CellLabel = memo(function CellLabel({ nuclide, layout }) {
   const { t, language } = useTranslation();
-  const color = useDecayColors()[nuclide.decayMode].text;
+  const color = useThemeVariant(DECAY_COLORS)[nuclide.decayMode].text;
   const { cellWidth: width, cellHeight: height } = layout;
   const { x, y } = getCellCenter(nuclide, layout);
   const cellSize = getCellSize(layout);

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
+import { DECAY_COLORS } from '../../../constants/decayColors';
 import { MIN_CELL_SIZES } from '../../../constants/nuclideChart';
 import { DECAY_MODES } from '../../../constants/nuclides';
 import { applyCamera, getCellCenter, getCellSize } from '../../../utils/nuclide/chartLayout';
@@ -13,8 +14,7 @@ import {
   createMagicNumberPath,
 } from '../../../utils/nuclide/overlayPaths';
 import { SharpLayer } from '../../components/ZoomableView/ZoomableView';
-import { useTheme } from '../../hooks/useTheme';
-import { useDecayColors } from './useDecayColors';
+import { useTheme, useThemeVariant } from '../../hooks/useTheme';
 
 const DIMMED_OPACITY = 0.2;
 const MIN_MARKER_SIZE = 14;
@@ -22,7 +22,7 @@ const MARKER_CORNER_RADIUS = 3;
 const HALO_WIDTH = 1.25;
 
 function Cells({ paths, layout, opacity = 1 }) {
-  const colors = useDecayColors();
+  const colors = useThemeVariant(DECAY_COLORS);
   const { left, top, cellWidth, cellHeight } = layout;
   return (
     <G transform={`translate(${left} ${top}) scale(${cellWidth} ${cellHeight})`}>

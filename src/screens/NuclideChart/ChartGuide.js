@@ -1,18 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
+import { DECAY_COLORS } from '../../../constants/decayColors';
 import { DECAY_MODES } from '../../../constants/nuclides';
 import { SPACING } from '../../../constants/spacing';
 import { Card, Separator } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { Swatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
+import { useThemeVariant } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useDecayColors } from './useDecayColors';
 
 /** Explains each colour of the chart, and the magic numbers. */
 export function ChartGuide() {
   const { t } = useTranslation();
-  const colors = useDecayColors();
+  const colors = useThemeVariant(DECAY_COLORS);
   return (
     <Section title={t('chart.legend')} style={styles.section}>
       <Card style={styles.card}>

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
+import { DECAY_COLORS } from '../../../constants/decayColors';
 import { RADIUS, SPACING } from '../../../constants/spacing';
 import { fitFontSize } from '../../../utils/format/fitFontSize';
 import { describeNuclide, formatDominantMode } from '../../../utils/nuclide/describeDecay';
 import { formatHalfLife, formatNuclideName } from '../../../utils/nuclide/formatNuclide';
 import { GraphicText, Text } from '../../components/Text';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { createThemedStyles, useThemeVariant } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useDecayColors } from './useDecayColors';
 
 const BADGE_WIDTH = 40;
 const BADGE_FONT_SIZE = 15;
@@ -16,7 +16,7 @@ const BADGE_FONT_SIZE = 15;
 export function DecayChainStep({ nuclide, isFirst, isLast }) {
   const styles = useStyles();
   const { t, language } = useTranslation();
-  const { fill, text } = useDecayColors()[nuclide.decayMode];
+  const { fill, text } = useThemeVariant(DECAY_COLORS)[nuclide.decayMode];
   const mode = formatDominantMode(nuclide, t);
   const fontSize = fitFontSize(mode, BADGE_WIDTH - SPACING.xs, BADGE_FONT_SIZE);
 

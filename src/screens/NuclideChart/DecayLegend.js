@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
+import { DECAY_COLORS } from '../../../constants/decayColors';
 import { DECAY_MODES } from '../../../constants/nuclides';
 import { SPACING } from '../../../constants/spacing';
 import { Swatch } from '../../components/Swatch';
 import { Text } from '../../components/Text';
+import { useThemeVariant } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useDecayColors } from './useDecayColors';
 
 export function DecayLegend() {
   const { t } = useTranslation();
-  const colors = useDecayColors();
+  const colors = useThemeVariant(DECAY_COLORS);
   return (
     <View role="group" aria-label={t('chart.legend')} style={styles.legend}>
       {DECAY_MODES.map((decayMode) => (

@@ -1,6 +1,6 @@
 import { SOLUBILITY_COLORS } from '../../../constants/solubilityColors';
 import { Icon } from '../../components/Icon';
-import { useTheme } from '../../hooks/useTheme';
+import { useThemeVariant } from '../../hooks/useTheme';
 
 // The circle fills as more of the salt stays solid.
 const ICONS_BY_CLASS = {
@@ -12,7 +12,7 @@ const ICONS_BY_CLASS = {
 
 /** Returns `{fill, text}` of `solubilityClass` in the theme in force. */
 export function useClassColors(solubilityClass) {
-  return SOLUBILITY_COLORS[useTheme().isDark ? 'dark' : 'light'][solubilityClass];
+  return useThemeVariant(SOLUBILITY_COLORS)[solubilityClass];
 }
 
 /** The shape that tells a class without its colour. It goes on the class's fill. */

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '../../../constants/spacing';
+import { STATE_COLORS } from '../../../constants/stateColors';
 import { STATES } from '../../../constants/statesOfMatter';
 import { getStateAtTemperature } from '../../../utils/element/getStateAtTemperature';
 import { getTemperatureSteps } from '../../../utils/states/getTemperatureSteps';
-import { useTheme } from '../../hooks/useTheme';
-import { useStateColors } from './useStateColors';
+import { useTheme, useThemeVariant } from '../../hooks/useTheme';
 
 const BAR_HEIGHT = 10;
 const MARKER_WIDTH = 3;
@@ -17,7 +17,7 @@ const MARKER_OVERHANG = 4;
  */
 export function PhaseBar({ element, temperatureK }) {
   const theme = useTheme();
-  const stateColors = useStateColors();
+  const stateColors = useThemeVariant(STATE_COLORS);
   const stepsK = getTemperatureSteps();
   const stepStates = stepsK.map((stepK) => getStateAtTemperature(element, stepK));
   const markerFraction = (stepsK.indexOf(temperatureK) + 0.5) / stepsK.length;

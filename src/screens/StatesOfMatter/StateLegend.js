@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
+import { STATE_COLORS } from '../../../constants/stateColors';
 import { STATES } from '../../../constants/statesOfMatter';
 import { fitFontSize } from '../../../utils/format/fitFontSize';
 import { GraphicText } from '../../components/Text';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme, useThemeVariant } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
-import { useStateColors } from './useStateColors';
 
 /** The temperature and the element count of each state, sized to the table's gap. */
 export function StateLegend({ width, height, kelvin, celsius, countsByState, label }) {
   const theme = useTheme();
   const { t } = useTranslation();
-  const stateColors = useStateColors();
+  const stateColors = useThemeVariant(STATE_COLORS);
   const fontSize = Math.min(width / 18, height / 8.5);
   const entryWidth = width * 0.45;
   const entryStyle = {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { STATE_COLORS } from '../../../constants/stateColors';
 import { ROOM_TEMPERATURE_K } from '../../../constants/units';
 import { getElement, getElementBySymbol } from '../../../utils/dataset/elements';
 import { getStateAtTemperature } from '../../../utils/element/getStateAtTemperature';
@@ -8,17 +9,17 @@ import { countStates } from '../../../utils/states/countStates';
 import { formatTemperature } from '../../../utils/states/formatTemperature';
 import { GridWithPanel } from '../../components/GridWithPanel/GridWithPanel';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useThemeVariant } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { PhaseCard } from './PhaseCard';
 import { StateLegend } from './StateLegend';
 import { TemperatureControls } from './TemperatureControls';
-import { useStateColors } from './useStateColors';
 
 const MIN_DIGIT_COUNT_FOR_STATE_NAME = 5;
 
 export function StatesOfMatterScreen() {
   const { t, language } = useTranslation();
-  const stateColors = useStateColors();
+  const stateColors = useThemeVariant(STATE_COLORS);
   const [temperatureK, setTemperatureK] = useState(ROOM_TEMPERATURE_K);
   const [selectedZ, setSelectedZ] = useState(getElementBySymbol('Hg').z);
   const temperatureTexts = formatTemperature(temperatureK, language);

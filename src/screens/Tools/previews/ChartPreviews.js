@@ -10,13 +10,13 @@ import { getSolubilityCells } from '../../../../utils/dataset/solubility';
 import { createChartPaths } from '../../../../utils/nuclide/createChartPaths';
 import { CellMosaic } from '../../../components/CellMosaic';
 import { Spectrum } from '../../../components/Spectrum';
-import { useTheme } from '../../../hooks/useTheme';
+import { useThemeVariant } from '../../../hooks/useTheme';
 import { PREVIEW_HEIGHT, PREVIEW_WIDTH } from './previewSize';
 
 const findIonIndex = (ions, ionFormula) => ions.findIndex(({ formula }) => formula === ionFormula);
 
 export function NuclidePreview() {
-  const colors = DECAY_COLORS[useTheme().isDark ? 'dark' : 'light'];
+  const colors = useThemeVariant(DECAY_COLORS);
   return (
     <Svg
       width={PREVIEW_WIDTH}
@@ -36,7 +36,7 @@ export function SpectraPreview() {
 }
 
 export function SolubilityPreview() {
-  const colors = SOLUBILITY_COLORS[useTheme().isDark ? 'dark' : 'light'];
+  const colors = useThemeVariant(SOLUBILITY_COLORS);
   const cells = getSolubilityCells().map((cell) => ({
     x: findIonIndex(SOLUBILITY_ANIONS, cell.anion),
     y: findIonIndex(SOLUBILITY_CATIONS, cell.cation),

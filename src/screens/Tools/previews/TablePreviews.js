@@ -5,7 +5,7 @@ import { isDiscoveredBy } from '../../../../utils/element/isDiscoveredBy';
 import { roundHalfUp } from '../../../../utils/format/roundHalfUp';
 import { createHeatmapScale } from '../../../../utils/heatmap/createHeatmapScale';
 import { MiniTable } from '../../../components/MiniTable';
-import { useTheme } from '../../../hooks/useTheme';
+import { useTheme, useThemeVariant } from '../../../hooks/useTheme';
 import { PREVIEW_WIDTH } from './previewSize';
 
 const MENDELEEV_YEAR = 1869;
@@ -22,7 +22,7 @@ export function HeatmapPreview() {
 }
 
 export function StatesPreview() {
-  const colors = STATE_COLORS[useTheme().isDark ? 'dark' : 'light'];
+  const colors = useThemeVariant(STATE_COLORS);
   const getFill = (element) => colors[getStateAtTemperature(element, ROOM_TEMPERATURE_K)].fill;
   return <MiniTable width={PREVIEW_WIDTH} getFill={getFill} />;
 }

@@ -10,7 +10,7 @@ async function openYearSlider(app) {
 test('the heatmap works by keyboard', async ({ app, page }) => {
   await app.openTool('heatmap');
   await app.getControl('radio', 'Atomic radius').press('Enter');
-  await page.getByRole('button', { name: /^Manganese, 25, 161/ }).focus();
+  await page.getByRole('radio', { name: /^Manganese, 25, 161/ }).focus();
   await page.keyboard.press('ArrowRight');
   await page.keyboard.press('Enter');
   await expect(page.getByText('156 pm')).toBeVisible();
@@ -22,7 +22,7 @@ test('the temperature slider works by keyboard', async ({ app, page }) => {
   await page.keyboard.press('Tab');
   await page.keyboard.press('Home');
   for (let index = 0; index < 5; index += 1) await page.keyboard.press('ArrowRight');
-  await expect(app.getControl('button', 'Helium, 2, Gas')).toBeVisible();
+  await expect(app.getControl('radio', 'Helium, 2, Gas')).toBeVisible();
   await expect(app.getControl('slider', 'Temperature')).toHaveAttribute('aria-valuenow', '5');
 });
 
