@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useMemo } from 'react';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 
 import { TAB_ROUTES } from '../../constants/routes';
 import { useWindowClass } from '../hooks/useWindowClass';
@@ -10,19 +9,12 @@ import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TableScreen } from '../screens/Table/TableScreen';
 import { ToolsScreen } from '../screens/Tools/ToolsScreen';
 import { TabBar } from './TabBar';
+import { TabScreenLayout } from './TabScreenLayout';
+
+// The default on phones. A browser would otherwise keep hidden tabs within reach of the Tab key.
+enableScreens();
 
 const Tabs = createBottomTabNavigator();
-
-/** Removes the inset that the tab bar covers, so that a screen does not pad for it again. */
-function TabContentInsets({ children }) {
-  const insets = useSafeAreaInsets();
-  const { isShort } = useWindowClass();
-  const contentInsets = useMemo(
-    () => ({ ...insets, [isShort ? 'left' : 'bottom']: 0 }),
-    [insets, isShort],
-  );
-  return <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>;
-}
 
 export function MainTabs() {
   // A phone on its side has width to spare and no height, so the tabs move to its side.
@@ -30,7 +22,7 @@ export function MainTabs() {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} isVertical={isShort} />}
-      screenLayout={({ children }) => <TabContentInsets>{children}</TabContentInsets>}
+      screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
       screenOptions={{ headerShown: false, tabBarPosition: isShort ? 'left' : 'bottom' }}
     >
       <Tabs.Screen name={TAB_ROUTES.table} getComponent={() => TableScreen} />

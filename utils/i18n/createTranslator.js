@@ -21,5 +21,8 @@ export function createTranslator(translations, language) {
   );
   i18n.pluralization.register('fr', getFrenchPluralForms);
   for (const code of LANGUAGES_WITHOUT_PLURALS) i18n.pluralization.register(code, () => ['other']);
-  return (key, params) => i18n.t(key, params);
+
+  // The table asks for the same few strings once a cell.
+  const plainTextsByKey = {};
+  return (key, params) => (params ? i18n.t(key, params) : (plainTextsByKey[key] ??= i18n.t(key)));
 }

@@ -15,13 +15,13 @@ import { useHasSidePanel } from './useHasSidePanel';
  * nodes `controls` and `details`, and the text `note`. In portrait, `toolbar` is above the table.
  */
 export function GridWithPanel({ title, ...layoutProps }) {
-  const [size, handleLayout] = useLayoutSize();
+  const [size, handleLayout, layoutRef] = useLayoutSize();
   const hasSidePanel = useHasSidePanel();
   const Layout = hasSidePanel ? SideLayout : StackedLayout;
 
   return (
     <Screen isScrolling={false} title={hasSidePanel ? null : title}>
-      <View style={styles.content} onLayout={handleLayout}>
+      <View style={styles.content} ref={layoutRef} onLayout={handleLayout}>
         {size && <Layout size={size} title={title} {...layoutProps} />}
       </View>
     </Screen>

@@ -15,7 +15,7 @@ const AXIS_TITLE_SIZE = 12;
 export function ChartPane({ selection, style }) {
   const { textSecondary } = useTheme();
   const { t } = useTranslation();
-  const [size, handleLayout] = useLayoutSize();
+  const [size, handleLayout, layoutRef] = useLayoutSize();
   const [hasMagicNumbers, setHasMagicNumbers] = useState(true);
   const titleProps = { size: AXIS_TITLE_SIZE, color: textSecondary, 'aria-hidden': true };
 
@@ -31,7 +31,7 @@ export function ChartPane({ selection, style }) {
           onChange={setHasMagicNumbers}
         />
       </View>
-      <View style={styles.plot} onLayout={handleLayout}>
+      <View style={styles.plot} ref={layoutRef} onLayout={handleLayout}>
         {size && <ChartPlot size={size} selection={selection} hasMagicNumbers={hasMagicNumbers} />}
       </View>
       <GraphicText {...titleProps} style={styles.neutronTitle}>

@@ -53,10 +53,10 @@ function IonLabel({ ion, selectedCell, width, fontSize, style }) {
 
 /** The 88 salts under their ions, filling the size that `style` gives. Calls `onSelect(cell)`. */
 export function SolubilityGrid({ selectedCell, isTransposed = false, onSelect, style }) {
-  const [size, handleLayout] = useLayoutSize();
+  const [size, handleLayout, layoutRef] = useLayoutSize();
   const [nodesByPosition] = useState(() => new Map());
   const grid = useMemo(() => getSolubilityGrid(isTransposed), [isTransposed]);
-  if (!size) return <View onLayout={handleLayout} style={style} />;
+  if (!size) return <View ref={layoutRef} onLayout={handleLayout} style={style} />;
 
   const { rowHeaderWidth, columnLabelWidth, fontSize, glyphSize } = getMetrics(
     size,
@@ -65,7 +65,7 @@ export function SolubilityGrid({ selectedCell, isTransposed = false, onSelect, s
   );
   const labelProps = { selectedCell, fontSize };
   return (
-    <View onLayout={handleLayout} style={style}>
+    <View ref={layoutRef} onLayout={handleLayout} style={style}>
       <View style={[styles.columnHeaders, { paddingLeft: rowHeaderWidth }]}>
         {grid.columnIons.map((ion) => (
           <View key={ion} style={[styles.columnHeader, { flex: getColumnWeight(ion) }]}>

@@ -25,7 +25,7 @@ export function TableScreen() {
   const { t } = useTranslation();
   const { isLandscape, isShort } = useWindowClass();
   const openElement = useOpenElement();
-  const [size, handleLayout] = useLayoutSize();
+  const [size, handleLayout, layoutRef] = useLayoutSize();
   const [view, setView] = useTableView();
   const [highlightedCategory, setHighlightedCategory] = useState(null);
 
@@ -46,7 +46,7 @@ export function TableScreen() {
 
   return (
     <Screen isTab isScrolling={false} title={hasHeader ? t('table.title') : null} actions={toggle}>
-      <View style={styles.content} onLayout={handleLayout}>
+      <View style={styles.content} ref={layoutRef} onLayout={handleLayout}>
         {view === 'list' && <ElementList elements={getElements()} onSelect={openElement} />}
         {view === 'grid' && size && renderGrid()}
       </View>
