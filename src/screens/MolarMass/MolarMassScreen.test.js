@@ -113,7 +113,7 @@ describe('a result', () => {
     setStringAsync.mockRejectedValue(new Error('clipboard unavailable'));
     await openWithFormula('H2O');
     await pressButton('Copy molar mass');
-    expect(screen.getByText("Couldn't copy")).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t copy')).toBeOnTheScreen();
   });
 });
 
