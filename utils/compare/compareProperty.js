@@ -2,6 +2,7 @@ import { ROOM_TEMPERATURE_K } from '../../constants/units';
 import { getStateAtTemperature } from '../element/getStateAtTemperature';
 import { formatAtomicMass } from '../format/formatAtomicMass';
 import { formatCelsius, formatProperty } from '../format/formatProperty';
+import { hasLongestHalfLife } from '../nuclide/hasLongestHalfLife';
 
 const TEMPERATURE_PROPERTIES = ['meltK', 'boilK'];
 
@@ -12,7 +13,11 @@ function getValue(element, property) {
 
 function getNoteKey(element, property) {
   const { phaseNote } = element;
-  if (property === 'atomicMass' && element.massIsBracketed) return 'compare.massNumber';
+  if (property === 'atomicMass' && element.massIsBracketed) {
+    return hasLongestHalfLife(element.z, element.atomicMass)
+      ? 'compare.massNumber'
+      : 'detail.overview.conventionalMass';
+  }
   if (property === 'electronAffinity' && element.hasStableAnion === false) {
     return 'compare.noStableAnion';
   }

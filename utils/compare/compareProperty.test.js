@@ -35,6 +35,7 @@ test.each([
   ['O', 'density', 'compare.gasDensity'],
   ['Ds', 'density', 'common.notDetermined'],
   ['Tc', 'atomicMass', 'compare.massNumber'],
+  ['Og', 'atomicMass', 'detail.overview.conventionalMass'],
   ['He', 'electronAffinity', 'compare.noStableAnion'],
   ['Ds', 'electronAffinity', 'common.notDetermined'],
   ['As', 'meltK', 'property.phaseNote.sublimes'],
