@@ -6,12 +6,13 @@ const FULL_WIDTH_PATTERN = /[！-～]/;
 // Each ASCII character or hydrate dot, with the characters that are typed or pasted for it.
 const VARIANTS = {
   '\n': '\r\u2028\u2029',
-  '·': '•⋅∙・･‧●×∗',
+  '·': '•⋅∙・･‧●×∗ㆍ',
   '.': '。',
   '-': '−‐‑‒–—ー',
   '^': 'ˆ',
   '[': '「【',
   ']': '」】',
+  l: 'ℓ',
   // Cyrillic and Greek letters with the same glyph as the Latin letter.
   A: '\u0410\u0391',
   B: '\u0412\u0392',

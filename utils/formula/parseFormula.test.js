@@ -156,11 +156,13 @@ test.each([
   ['H²O', ['H2O']],
   ['NaCl(AQ)', ['NaCl(aq)']],
   ['Fe(III)Cl3', ['FeCl3']],
+  ['CuSO4 x 5 H2O', ['CuSO4·5H2O']],
+  ['NaOH(ac)', ['NaOH(aq)']],
 ])('suggests for %j: %j', (formula, expectedSuggestions) => {
   expect(parseFormula(formula).error.suggestions).toEqual(expectedSuggestions);
 });
 
-test.each(['H2 2', 'H1000', 'Fe2.5O4', 'K2CO3·1.5H2O', 'xyz'])(
+test.each(['H2 2', 'H1000', 'Fe2.5O4', 'K2CO3·1.5H2O', 'xyz', '(C2H4)n', 'Fe2O3·nH2O'])(
   'suggests nothing for %j',
   (formula) => {
     expect(parseFormula(formula).error).not.toHaveProperty('suggestions');

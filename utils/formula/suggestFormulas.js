@@ -18,6 +18,16 @@ function getJoiners(before, after) {
   return /[\d₀-₉] +$/.test(before) ? [] : [''];
 }
 
+/** Returns the readings of the lowercase letter that starts `rest`, which follows `before`. */
+function getLowercaseReadings(before, rest) {
+  // The "x" of "CuSO4 x 5 H2O" is a multiplication sign, and "(ac)" is Spanish for "(aq)".
+  if (/^x *\d/.test(rest)) return [before + rest.replace('x', HYDRATE_DOT)];
+  if (before.endsWith('(') && rest === 'ac)') return [`${before}aq)`];
+  // The "n" of (C2H4)n and Fe2O3·nH2O is an unknown count, not nitrogen.
+  if (/[)\]·] *$/.test(before) && /^n *(?:$|H[2₂]O)/.test(rest)) return [];
+  return suggestCapitalizations(before + rest);
+}
+
 /** Returns the texts that may remove `error` from `text`, likeliest first. */
 function getCandidates(text, { code, index, length }) {
   const before = text.slice(0, index);
@@ -27,6 +37,7 @@ function getCandidates(text, { code, index, length }) {
 
   switch (code) {
     case FORMULA_ERROR.lowercaseSymbol:
+      return getLowercaseReadings(before, marked + after);
     case FORMULA_ERROR.unknownSymbol:
       return suggestCapitalizations(text);
     case FORMULA_ERROR.ambiguousCharge:
