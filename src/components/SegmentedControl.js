@@ -28,7 +28,7 @@ export function SegmentedControl({ label, options, value, onChange, isVertical =
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !option.icon && styles.textTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               {option.icon ? (
@@ -50,12 +50,13 @@ const useStyles = createThemedStyles((theme) => ({
   track: { backgroundColor: theme.surfaceMuted, borderRadius: RADIUS.control },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   target: {
-    flexGrow: 1,
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
     padding: INSET,
     borderRadius: RADIUS.control,
   },
+  // Icons do not grow: on a phone, a growing child expands a content-sized parent to its limit.
+  textTarget: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

@@ -151,3 +151,8 @@ describe('the list', () => {
     expect(screen.getByRole('radio', { name: 'List' })).toBeChecked();
   });
 });
+
+test('the view toggle does not grow, which on a phone would leave the title no width', async () => {
+  await renderApp();
+  expect(screen.getByRole('radio', { name: 'Grid' })).not.toHaveStyle({ flexGrow: 1 });
+});
