@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((theme) => ({
   selectedRow: { backgroundColor: theme.accentMuted },
   // The minimum widths align the bars of all rows; at large text the intensity wraps under the wavelength.
   wavelength: { minWidth: 112 },
-  intensity: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
-  bar: { flexGrow: 1, width: 48 },
+  intensity: { flexGrow: 1, flexBasis: 104, flexDirection: 'row', alignItems: 'center' },
+  bar: { flex: 1 },
   percentage: { minWidth: 56, paddingLeft: SPACING.xs, textAlign: 'right' },
 }));

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../../constants/spacing';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../constants/spacing';
 import { getElement } from '../../../utils/dataset/elements';
 import { Button } from '../../components/Button';
 import { ElementTile } from '../../components/ElementTile';
@@ -28,7 +28,7 @@ function ElementSelector({ z, onOpenPicker, onRemove }) {
       <Touchable
         label={t('spectra.changeElement', { name })}
         onPress={onOpenPicker}
-        style={styles.selectorButton}
+        style={[styles.selectorButton, onRemove && styles.removableSelectorButton]}
       >
         <Text preset="bodyStrong" style={styles.name}>
           {name}
@@ -41,6 +41,7 @@ function ElementSelector({ z, onOpenPicker, onRemove }) {
           color={theme.textSecondary}
           label={t('spectra.removeElement', { name })}
           onPress={onRemove}
+          style={styles.removeButton}
         />
       )}
     </View>
@@ -89,11 +90,11 @@ export function SpectraToolbar({
 
 const useStyles = createThemedStyles((theme) => ({
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // No child has flexGrow, which on a phone would expand the selector to a whole line.
   selector: {
     flexGrow: 1,
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADIUS.control,
     backgroundColor: theme.surface,
   },
@@ -101,16 +102,17 @@ const useStyles = createThemedStyles((theme) => ({
   tile: { position: 'absolute', left: TILE_INSET },
   selectorButton: {
     minHeight: TILE_SIZE + 2 * TILE_INSET,
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 6,
     paddingLeft: TILE_INSET + TILE_SIZE + SPACING.sm,
     paddingRight: SPACING.sm,
     borderRadius: RADIUS.control,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  removableSelectorButton: { marginRight: MIN_TARGET_SIZE },
+  removeButton: { position: 'absolute', right: 0 },
+  name: { flexShrink: 1 },
   compareButton: { flexGrow: 1 },
   modes: { flexGrow: 1, minWidth: 240, maxWidth: '100%', alignContent: 'stretch' },
 }));
