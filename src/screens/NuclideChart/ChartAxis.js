@@ -1,6 +1,8 @@
 import { NEUTRON_MAGIC_NUMBERS, PROTON_MAGIC_NUMBERS } from '../../../constants/nuclides';
+import { estimateTextWidth } from '../../../utils/format/fitFontSize';
 import { applyCamera, getCellCenter, getCellRange } from '../../../utils/nuclide/chartLayout';
 import { createAxisTicks } from '../../../utils/nuclide/createAxisTicks';
+import { isClippedByEdge } from '../../../utils/zoom/isClippedByEdge';
 import { Ruler } from '../../components/ZoomableView/Ruler';
 
 const MIN_FONT_SIZE = 8;
@@ -48,13 +50,23 @@ export function ChartAxis({ axis, zoom, layout, metrics, hasMagicNumbers }) {
           minSpacing: (fontSize * 1.8) / screenLayout.cellHeight,
         };
 
+  // A clipped "126" would read as "12" or "26".
+  function isLabelClipped(value) {
+    const center = getCellCenter({ z: value, n: value }, screenLayout)[axis];
+    return axis === 'x'
+      ? isClippedByEdge(center, estimateTextWidth(String(value), fontSize), width)
+      : isClippedByEdge(center, fontSize, height);
+  }
+
   const ticks = createAxisTicks({
     ...tickRange,
     magicNumbers: hasMagicNumbers ? magicNumbers : [],
-  }).map(({ value, isMagic }) => ({
-    label: value,
-    position: getCellCenter({ z: value, n: value }, layout)[axis],
-    isEmphasized: isMagic,
-  }));
+  })
+    .filter(({ value }) => !isLabelClipped(value))
+    .map(({ value, isMagic }) => ({
+      label: value,
+      position: getCellCenter({ z: value, n: value }, layout)[axis],
+      isEmphasized: isMagic,
+    }));
   return <Ruler zoom={zoom} axis={axis} ticks={ticks} thickness={thickness} fontSize={fontSize} />;
 }
