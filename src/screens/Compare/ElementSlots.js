@@ -13,13 +13,11 @@ import { useTranslation } from '../../hooks/useTranslation';
 const TILE_PADDING = 10;
 const LABEL_FONT_SIZE = 14;
 
-function ElementFace({ element, textWidth }) {
+// Drawn over the button, not in it, so that the button's label contains all of its visible text.
+function NumberAndSymbol({ element, color }) {
   const styles = useStyles();
-  const { language } = useTranslation();
-  const color = useTheme().category[element.category].text;
-  const name = element.names[language];
   return (
-    <>
+    <View aria-hidden style={styles.numberAndSymbol}>
       <GraphicText size={LABEL_FONT_SIZE} weight="semiBold" color={color}>
         {element.z}
       </GraphicText>
@@ -29,32 +27,17 @@ function ElementFace({ element, textWidth }) {
         </GraphicText>
         <Icon name="chevron-down" size={14} color={color} />
       </View>
-      <GraphicText
-        size={fitFontSize(name, textWidth, LABEL_FONT_SIZE)}
-        weight="semiBold"
-        color={color}
-        style={styles.name}
-      >
-        {name}
-      </GraphicText>
-    </>
+    </View>
   );
 }
 
-function AddFace({ textWidth }) {
-  const { accent } = useTheme();
-  const title = useTranslation().t('compare.add');
+function FittedLabel({ text, width, color }) {
+  const styles = useStyles();
+  const size = fitFontSize(text, width, LABEL_FONT_SIZE);
   return (
-    <>
-      <Icon name="add" size={28} color={accent} />
-      <GraphicText
-        size={fitFontSize(title, textWidth, LABEL_FONT_SIZE)}
-        weight="semiBold"
-        color={accent}
-      >
-        {title}
-      </GraphicText>
-    </>
+    <GraphicText size={size} weight="semiBold" color={color} style={styles.label}>
+      {text}
+    </GraphicText>
   );
 }
 
@@ -72,12 +55,14 @@ function Slot({ element, seriesColor, textWidth, onChoose, onRemove }) {
         onPress={onChoose}
         style={[styles.tile, element ? { backgroundColor: colors.fill } : styles.emptyTile]}
       >
-        {element ? (
-          <ElementFace element={element} textWidth={textWidth} />
-        ) : (
-          <AddFace textWidth={textWidth} />
-        )}
+        {!element && <Icon name="add" size={28} color={theme.accent} />}
+        <FittedLabel
+          text={name ?? t('compare.add')}
+          width={textWidth}
+          color={colors?.text ?? theme.accent}
+        />
       </Touchable>
+      {element && <NumberAndSymbol element={element} color={colors.text} />}
       {element && (
         <IconButton
           icon="close"
@@ -121,7 +106,7 @@ const useStyles = createThemedStyles((theme) => ({
   slot: { flex: 1, gap: 6 },
   tile: {
     height: 104,
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     padding: TILE_PADDING,
     borderRadius: RADIUS.card,
   },
@@ -132,8 +117,14 @@ const useStyles = createThemedStyles((theme) => ({
     borderStyle: 'dashed',
     borderColor: theme.outline,
   },
+  numberAndSymbol: {
+    position: 'absolute',
+    top: TILE_PADDING,
+    left: TILE_PADDING,
+    pointerEvents: 'none',
+  },
   symbolLine: { flexDirection: 'row', alignItems: 'center', gap: 2, marginTop: SPACING.sm },
-  name: { lineHeight: 18 },
+  label: { lineHeight: 18 },
   removeButton: { position: 'absolute', top: 0, right: 0 },
   seriesKey: { height: 6, marginHorizontal: TILE_PADDING, borderRadius: RADIUS.pill },
 }));

@@ -13,12 +13,12 @@ import { Touchable } from '../../components/Touchable';
 import { useTranslation } from '../../hooks/useTranslation';
 
 function ExampleRow({ example, onSelect }) {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const elements = example.symbols.map(getElementBySymbol);
   const title = t(`compare.example.${example.id}`);
   return (
     <Touchable
-      label={[title, ...elements.map(({ names }) => names[language])].join(', ')}
+      label={[title, ...elements.map(({ z, symbol }) => `${z} ${symbol}`)].join(', ')}
       onPress={() => onSelect(elements.map(({ z }) => z))}
       style={styles.row}
     >
