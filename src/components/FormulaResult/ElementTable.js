@@ -12,8 +12,11 @@ const LEADING_WIDTH = 40;
 const MAX_TITLE_FONT_SCALE = 1.5;
 
 function getNameWidth(rows) {
-  const widths = rows.map(({ name }) => estimateTextWidth(name, TEXT_PRESETS.chip.fontSize));
-  return LEADING_WIDTH + Math.max(...widths);
+  const widths = rows.map(
+    ({ leading, name }) =>
+      (leading ? LEADING_WIDTH : 0) + estimateTextWidth(name, TEXT_PRESETS.chip.fontSize),
+  );
+  return Math.max(...widths);
 }
 
 function getColumnWidth(title, values, fontScale) {
