@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 
 import { AMOUNT_UNIT } from '../../../constants/formula';
 import { MIN_CARD_CONTENT_WIDTH, SPACING } from '../../../constants/spacing';
@@ -8,6 +8,7 @@ import { estimateTextWidth } from '../../../utils/format/fitFontSize';
 import { formatNumber } from '../../../utils/format/formatNumber';
 import { parseTypedNumber } from '../../../utils/format/parseTypedNumber';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTextScale } from '../../hooks/useTextScale';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { InlineError } from '../InlineError';
@@ -40,7 +41,7 @@ export function AmountFields({
 }) {
   const styles = useStyles();
   const { t, language } = useTranslation();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const textScale = useTextScale();
   const [isEditing, setIsEditing] = useState(false);
   const hasTypedText = entry !== null && !UNFINISHED_PATTERN.test(entry.text);
   const errorCode = hasTypedText ? parseTypedNumber(entry.text, language).error : undefined;
@@ -65,7 +66,7 @@ export function AmountFields({
       MAX_FONT_SCALE,
       (MIN_CARD_CONTENT_WIDTH - FIELD_PADDING) / textWidth,
     );
-    const minWidth = textWidth * Math.min(fontScale, maxFontScale) + FIELD_PADDING;
+    const minWidth = textWidth * Math.min(textScale, maxFontScale) + FIELD_PADDING;
     return (
       <TextField
         key={unit}
@@ -90,7 +91,7 @@ export function AmountFields({
             {UNIT_SYMBOLS[unit]}
           </Text>
         }
-        style={[styles.field, { flexBasis: FIELD_WIDTH * fontScale, minWidth }]}
+        style={[styles.field, { flexBasis: FIELD_WIDTH * textScale, minWidth }]}
         inputStyle={[styles.input, !isTyped && amounts && styles.calculatedInput]}
       />
     );

@@ -2,12 +2,17 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/spacing';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
 import { FormulaKeys } from './FormulaKeys';
+
+// In points at the normal text size: two lines, and about five.
+const MIN_MULTILINE_HEIGHT = 72;
+const MAX_MULTILINE_HEIGHT = 160;
 
 /**
  * The field, keys and submit button for `form`, from useFormulaForm. The button is beside a one-line
@@ -25,6 +30,11 @@ export function FormulaForm({
   const { t } = useTranslation();
   const theme = useTheme();
   const inputRef = useRef(null);
+  const textScale = useTextScale();
+  const multilineStyle = [
+    styles.multilineInput,
+    { minHeight: MIN_MULTILINE_HEIGHT * textScale, maxHeight: MAX_MULTILINE_HEIGHT * textScale },
+  ];
 
   function handleInsert(insertion) {
     inputRef.current.focus();
@@ -67,7 +77,7 @@ export function FormulaForm({
           onSubmitEditing={handleSubmit}
           trailing={form.text !== '' && clearButton}
           style={styles.field}
-          inputStyle={[styles.input, isMultiline && styles.multilineInput]}
+          inputStyle={[styles.input, isMultiline && multilineStyle]}
         />
         {!isMultiline && submitButton}
       </View>
@@ -86,8 +96,6 @@ const styles = StyleSheet.create({
   submit: { flexGrow: 1 },
   input: { minHeight: 50, paddingRight: 0 },
   multilineInput: {
-    minHeight: 72,
-    maxHeight: 160,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.md,
     textAlignVertical: 'top',

@@ -1,8 +1,9 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MIN_CARD_CONTENT_WIDTH, SPACING } from '../../../constants/spacing';
-import { MAX_FONT_SCALE, TEXT_PRESETS } from '../../../constants/typography';
+import { TEXT_PRESETS } from '../../../constants/typography';
 import { estimateTextWidth } from '../../../utils/format/fitFontSize';
+import { useTextScale } from '../../hooks/useTextScale';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../Text';
@@ -19,15 +20,15 @@ function getNameWidth(rows) {
   return Math.max(...widths);
 }
 
-function getColumnWidth(title, values, fontScale) {
+function getColumnWidth(title, values, textScale) {
   // Tabular figures all have the width of a zero.
   const longestValue = '0'.repeat(Math.max(...values.map(({ length }) => length)));
   return Math.max(
     estimateTextWidth(
       title,
-      TEXT_PRESETS.caption.fontSize * Math.min(fontScale, MAX_TITLE_FONT_SCALE),
+      TEXT_PRESETS.caption.fontSize * Math.min(textScale, MAX_TITLE_FONT_SCALE),
     ),
-    estimateTextWidth(longestValue, TEXT_PRESETS.body.fontSize * fontScale),
+    estimateTextWidth(longestValue, TEXT_PRESETS.body.fontSize * textScale),
   );
 }
 
@@ -39,13 +40,13 @@ function getColumnWidth(title, values, fontScale) {
 export function ElementTable({ columnTitles, rows, strongColumnIndexes }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const textScale = useTextScale();
   // Every line reserves the same widths, so that all of them wrap alike and the columns align.
-  const nameWidth = Math.min(getNameWidth(rows) * fontScale, MIN_CARD_CONTENT_WIDTH);
+  const nameWidth = Math.min(getNameWidth(rows) * textScale, MIN_CARD_CONTENT_WIDTH);
   const nameStyle = [styles.name, { minWidth: nameWidth }];
   const cellStyles = columnTitles.map((title, index) => {
     const values = rows.map((row) => row.values[index]);
-    return [styles.cell, { minWidth: getColumnWidth(title, values, fontScale) }];
+    return [styles.cell, { minWidth: getColumnWidth(title, values, textScale) }];
   });
 
   function renderRow({ label, leading, name, values }) {

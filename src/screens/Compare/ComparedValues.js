@@ -5,18 +5,22 @@ import { SPACING } from '../../../constants/spacing';
 import { Bar } from '../../components/Bar';
 import { MISSING_VALUE } from '../../components/PropertyRow';
 import { Text } from '../../components/Text';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useThemeVariant } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 
+const SYMBOL_WIDTH = 26;
+
 function ValueRow({ element, entry: { text, fraction = null, noteKey }, color }) {
   const { t, language } = useTranslation();
+  const symbolWidth = SYMBOL_WIDTH * useTextScale();
   const note = noteKey && t(noteKey);
   // A screen reader gets the name, as it would pronounce the symbol as a word.
   const label = [element.names[language], text, note].filter(Boolean).join(', ');
   return (
     <View accessible role="listitem" aria-label={label} style={styles.row}>
       <View style={styles.line}>
-        <Text preset="label" style={[styles.symbol, { color }]}>
+        <Text preset="label" style={{ minWidth: symbolWidth, color }}>
           {element.symbol}
         </Text>
         <View style={[styles.texts, text !== null && styles.wrappingLine]}>
@@ -81,7 +85,6 @@ const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
   row: { gap: 3 },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
-  symbol: { minWidth: 26 },
   texts: {
     flex: 1,
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/spacing';
 import { Bar } from '../../components/Bar';
 import { Text } from '../../components/Text';
-import { useTextScale } from './useTextScale';
+import { useTextScale } from '../../hooks/useTextScale';
 
 // In points at the default text size. Rows share them, so that their bars start and end in line.
 const NAME_WIDTH = 60;

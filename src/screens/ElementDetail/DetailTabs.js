@@ -7,10 +7,10 @@ import { Tab } from '../../components/Tab';
 import { Text } from '../../components/Text';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useTextScale } from '../../hooks/useTextScale';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useDetailLayout } from './useDetailLayout';
-import { useTextScale } from './useTextScale';
 
 // The widest padding at which the English titles fit a 390-point screen.
 const TAB_PADDING = 7;

@@ -4,9 +4,9 @@ import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/spacing';
 import { Card } from '../../components/Card';
 import { MiniTable } from '../../components/MiniTable';
 import { Text } from '../../components/Text';
+import { useTextScale } from '../../hooks/useTextScale';
 import { useTheme } from '../../hooks/useTheme';
 import { useDetailLayout } from './useDetailLayout';
-import { useTextScale } from './useTextScale';
 
 const THUMBNAIL_WIDTH = 168;
 // The text goes under the table when less than this is left beside it, at the default text size.

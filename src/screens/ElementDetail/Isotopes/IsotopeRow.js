@@ -16,9 +16,9 @@ import { Icon } from '../../../components/Icon';
 import { MISSING_VALUE } from '../../../components/PropertyRow';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useTextScale } from '../../../hooks/useTextScale';
 import { createThemedStyles, useTheme } from '../../../hooks/useTheme';
 import { useTranslation } from '../../../hooks/useTranslation';
-import { useTextScale } from '../useTextScale';
 
 // In points at the default text size. With less room the row's fields wrap.
 const MIN_DECAY_WIDTH = 124;
