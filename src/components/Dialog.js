@@ -64,7 +64,7 @@ const useStyles = createThemedStyles((theme) => ({
     overflow: 'hidden',
     borderRadius: 24,
     borderWidth: StyleSheet.hairlineWidth,
-    borderColor: theme.separator,
+    borderColor: theme.outline,
     backgroundColor: theme.surface,
   },
 }));

@@ -6,14 +6,15 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../constants/spacing';
 import { ACTION_TOAST_DURATION_MS, TOAST_DURATION_MS } from '../../constants/timing';
 import { MAX_FONT_SCALE } from '../../constants/typography';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { createThemedStyles } from '../hooks/useTheme';
+import { createThemedStyles, useTheme } from '../hooks/useTheme';
 import { useTranslation } from '../hooks/useTranslation';
 import { useWindowClass } from '../hooks/useWindowClass';
 import { useActions, useAppStore } from '../store/useAppStore';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const BOTTOM_BAR_CLEARANCE = 68;
+const BOTTOM_BAR_CLEARANCE = 72;
 
 /** Clears the tab bar, which grows with the text size and moves to the side in a short window. */
 function useBottomOffset() {
@@ -26,6 +27,7 @@ function useBottomOffset() {
 
 function ToastMessage({ toast, onHide }) {
   const styles = useStyles();
+  const theme = useTheme();
   const { t } = useTranslation();
   const actionRef = useRef(null);
   const [hasKeyboardFocus, setHasKeyboardFocus] = useState(false);
@@ -48,10 +50,17 @@ function ToastMessage({ toast, onHide }) {
   }
 
   return (
-    <View role="alert" onBlur={() => setHasKeyboardFocus(false)} style={styles.toast}>
-      <Text color="background" style={styles.message}>
-        {message}
-      </Text>
+    <View
+      role="alert"
+      onBlur={() => setHasKeyboardFocus(false)}
+      style={[styles.toast, toast.isError && styles.errorToast]}
+    >
+      <View style={styles.message}>
+        {toast.isError && <Icon name="alert-circle" size={20} color={theme.background} />}
+        <Text color="background" style={styles.messageText}>
+          {message}
+        </Text>
+      </View>
       {toast.onAction && (
         <Touchable
           ref={actionRef}
@@ -108,7 +117,17 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: RADIUS.control,
     backgroundColor: theme.text,
   },
-  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  errorToast: { backgroundColor: theme.danger },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 14,
+  },
+  messageText: { flexShrink: 1 },
   action: {
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',

@@ -13,8 +13,9 @@ export async function createAppStore({ storage, defaultLanguage }) {
   const store = createStore(() => ({ ...emptyRecords, toast: null, actionToast: null }));
 
   /**
-   * `toast` is `{messageKey, params?, actionKey?, onAction?, shouldFocusAction?}`, with translation
-   * keys. A toast with an action is kept apart, so that "Couldn't save" and Undo can both show.
+   * `toast` is `{messageKey, params?, isError?, actionKey?, onAction?, shouldFocusAction?}`, with
+   * translation keys. A toast with an action is kept apart, so that "Couldn't save" and Undo can
+   * both show.
    */
   const showToast = (toast) => store.setState(toast.onAction ? { actionToast: toast } : { toast });
   const hideToast = () => store.setState({ toast: null });
@@ -24,7 +25,7 @@ export async function createAppStore({ storage, defaultLanguage }) {
     storage,
     recordTypes,
     onChange: (name, data) => store.setState({ [name]: data }),
-    onSaveError: () => showToast({ messageKey: 'common.saveFailed' }),
+    onSaveError: () => showToast({ messageKey: 'common.saveFailed', isError: true }),
   });
   store.setState({
     actions: {

@@ -13,7 +13,10 @@ export function CopyButton({ label, text }) {
 
   async function copyText() {
     const isCopied = await setStringAsync(text).catch(() => false);
-    showToast({ messageKey: isCopied ? 'formula.copied' : 'formula.copyFailed' });
+    showToast({
+      messageKey: isCopied ? 'formula.copied' : 'formula.copyFailed',
+      isError: !isCopied,
+    });
   }
 
   return (
