@@ -29,18 +29,14 @@ function Choice({ element, status, onPress }) {
   const { t, language } = useTranslation();
   const { color, icon } = APPEARANCES[status];
   const name = element.names[language];
-  const { isWide, isShort } = useWindowClass();
+  const { isTablet } = useWindowClass();
   const isOpen = status === 'open';
   return (
     <Touchable
-      label={isOpen ? name : t(`quiz.choiceLabel.${status}`, { name })}
+      label={isOpen ? name : t(`quiz.choiceLabel.${status}`, { name, symbol: element.symbol })}
       testID="quiz-choice"
       onPress={onPress}
-      style={[
-        styles.choice,
-        isWide && !isShort && styles.tallChoice,
-        icon && { borderColor: theme[color] },
-      ]}
+      style={[styles.choice, isTablet && styles.tallChoice, icon && { borderColor: theme[color] }]}
     >
       <Text preset="headline" color={color} style={styles.name}>
         {name}
@@ -102,7 +98,7 @@ const useStyles = createThemedStyles((theme) => ({
     borderColor: theme.separator,
     backgroundColor: theme.surface,
   },
-  tallChoice: { minHeight: 80, paddingHorizontal: SPACING.xl },
+  tallChoice: { minHeight: 96, paddingHorizontal: SPACING.xl },
   name: { flex: 1 },
   symbol: { minWidth: 26, textAlign: 'right' },
   button: { marginTop: SPACING.xs },

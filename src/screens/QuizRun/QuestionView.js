@@ -17,6 +17,8 @@ import { TypedAnswer } from './TypedAnswer';
 const PROGRESS_HEIGHT = 64;
 const CHOICES_HEIGHT = 308;
 const FIELD_HEIGHT = 60;
+// The fraction of those heights that grows with the text size; the rest is padding.
+const TEXT_HEIGHT_RATIO = 0.25;
 
 /** The current question of `run`. Calls `onAnswer(response)`, and `onNext()` after the feedback. */
 export function QuestionView({ run, onAnswer, onNext }) {
@@ -36,8 +38,8 @@ export function QuestionView({ run, onAnswer, onNext }) {
 
   const controlsHeight = choices ? CHOICES_HEIGHT : FIELD_HEIGHT;
   const reservedHeight = PROGRESS_HEIGHT + (isWide ? 0 : controlsHeight);
-  const cardHeight =
-    (viewportSize?.height ?? windowHeight) - reservedHeight * Math.max(1, fontScale);
+  const heightScale = 1 + TEXT_HEIGHT_RATIO * Math.max(0, fontScale - 1);
+  const cardHeight = (viewportSize?.height ?? windowHeight) - reservedHeight * heightScale;
   const isLastQuestion = questionIndex === questions.length - 1;
   const nextTitle = t(isLastQuestion ? 'quiz.finish' : 'quiz.next');
   const answerProps = { answer, nextTitle, onAnswer, onNext };

@@ -137,8 +137,8 @@ describe('the summary', () => {
 
   test('opens the detail of a missed element', async () => {
     await renderQuiz('Easy');
-    const [{ names }] = await finishRun({ missCount: 1 });
-    await pressButton(`Open details of ${names.en}`);
+    const [{ z, symbol, names }] = await finishRun({ missCount: 1 });
+    await pressButton(`${z} ${symbol}, ${names.en}`);
     expect(screen.getByRole('heading', { name: new RegExp(names.en) })).toBeOnTheScreen();
   });
 

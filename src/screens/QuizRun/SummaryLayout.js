@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../../constants/spacing';
 import { Button } from '../../components/Button';
@@ -13,9 +13,13 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { ScoreRing } from './ScoreRing';
 
-function getRingSize(isShort, isWide) {
-  if (isShort) return 104;
-  return isWide ? 260 : 152;
+// Sizes in points. In one column the ring scales with the window, so that the elements stay in view.
+const MIN_RING_SIZE = 104;
+const TABLET_RING_SIZE = 260;
+const RING_HEIGHT_RATIO = 0.19;
+
+function getRingSize(windowHeight, isTablet) {
+  return isTablet ? TABLET_RING_SIZE : Math.max(MIN_RING_SIZE, windowHeight * RING_HEIGHT_RATIO);
 }
 
 /**
@@ -27,12 +31,13 @@ export function SummaryLayout({ ring, title, details, badge, action, children })
   const theme = useTheme();
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { isShort, isWide } = useWindowClass();
+  const { isShort, isWide, isTablet } = useWindowClass();
+  const { height: windowHeight } = useWindowDimensions();
   useAnnouncement([title, ring.label, badge].filter(Boolean).join('. '));
 
   const scoreCard = (
     <Card style={[styles.card, isWide && styles.column, isShort && styles.shortCard]}>
-      <ScoreRing {...ring} size={getRingSize(isShort, isWide)} />
+      <ScoreRing {...ring} size={getRingSize(windowHeight, isTablet)} />
       <View style={styles.texts}>
         <Text role="heading" aria-level={2} preset="title" style={styles.centeredText}>
           {title}
@@ -87,12 +92,7 @@ const useStyles = createThemedStyles((theme) => ({
   topAligned: { alignItems: 'flex-start' },
   column: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   wideElements: { justifyContent: 'center' },
-  card: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: SPACING.xl,
-  },
+  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   shortCard: { paddingVertical: SPACING.md, gap: SPACING.sm },
   texts: { alignItems: 'center', gap: SPACING.xs },
   centeredText: { textAlign: 'center' },

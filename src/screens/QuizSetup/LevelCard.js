@@ -18,12 +18,11 @@ export function LevelCard({ level, bestScore, isSelected, onPress }) {
   const styles = useStyles();
   const theme = useTheme();
   const { t } = useTranslation();
-  const { isShort, isWide } = useWindowClass();
+  const { isShort, isTablet } = useWindowClass();
   const { width } = useWindowDimensions();
-  const tableWidth =
-    isWide && !isShort
-      ? Math.min(width, MAX_CONTENT_WIDTH) * TABLET_TABLE_WIDTH_RATIO
-      : TABLE_WIDTH;
+  const tableWidth = isTablet
+    ? Math.min(width, MAX_CONTENT_WIDTH) * TABLET_TABLE_WIDTH_RATIO
+    : TABLE_WIDTH;
   const { maxZ, isTyped } = LEVEL_RULES[level];
   const name = t(`quiz.level.${level}`);
   const rules = t(isTyped ? 'quiz.typedRules' : 'quiz.choiceRules', {

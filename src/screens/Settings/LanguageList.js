@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LANGUAGE_ENDONYMS, LANGUAGES } from '../../../constants/languages';
 import { SPACING } from '../../../constants/spacing';
@@ -11,7 +11,6 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { useSetting } from './useSetting';
 
 function LanguageRow({ language, isSelected, onPress }) {
-  const { t } = useTranslation();
   const theme = useTheme();
   return (
     <Touchable
@@ -22,16 +21,9 @@ function LanguageRow({ language, isSelected, onPress }) {
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.names}>
-        <Text lang={language} preset={isSelected ? 'bodyStrong' : 'body'}>
-          {LANGUAGE_ENDONYMS[language]}
-        </Text>
-        {!isSelected && (
-          <Text preset="caption" color="textSecondary">
-            {t(`settings.languageNames.${language}`)}
-          </Text>
-        )}
-      </View>
+      <Text lang={language} preset={isSelected ? 'bodyStrong' : 'body'} style={styles.name}>
+        {LANGUAGE_ENDONYMS[language]}
+      </Text>
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
         color={isSelected ? theme.accent : theme.outline}
@@ -40,7 +32,7 @@ function LanguageRow({ language, isSelected, onPress }) {
   );
 }
 
-/** The languages, each named in itself and in the current language. */
+/** The languages, each named in itself. */
 export function LanguageList() {
   const { t } = useTranslation();
   const [selectedLanguage, setLanguage] = useSetting('language');
@@ -67,12 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  names: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
+  name: { flex: 1 },
 });
