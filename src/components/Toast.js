@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../constants/spacing';
@@ -35,7 +35,9 @@ function ToastMessage({ toast, onHide }) {
   useAnnouncement(message);
 
   useEffect(() => {
-    if (toast.shouldFocusAction) actionRef.current.focus();
+    // On a phone focus() acts only on a text field, and this moves the screen reader's focus.
+    if (toast.shouldFocusAction)
+      AccessibilityInfo.sendAccessibilityEvent(actionRef.current, 'focus');
   }, [toast]);
 
   useEffect(() => {
@@ -65,6 +67,8 @@ function ToastMessage({ toast, onHide }) {
         <Touchable
           ref={actionRef}
           label={t(toast.actionKey)}
+          // Moving the screen reader's focus here can cut the announcement short.
+          accessibilityHint={message}
           onPress={handleAction}
           onKeyboardFocus={() => setHasKeyboardFocus(true)}
           style={styles.action}

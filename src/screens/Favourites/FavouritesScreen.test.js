@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { ACTION_TOAST_DURATION_MS } from '../../../constants/timing';
 import { createFavourites } from '../../../dev/sampleRecords';
@@ -91,6 +92,13 @@ describe('Undo', () => {
     await pressButton(REMOVE_NEON_LABEL);
     await advanceTime(ACTION_TOAST_DURATION_MS);
     expect(queryUndoButton()).toBeNull();
+  });
+
+  test("takes the screen reader's focus from the removed row", async () => {
+    await openFavourites();
+    await pressButton(REMOVE_NEON_LABEL);
+    const [[node, eventType]] = AccessibilityInfo.sendAccessibilityEvent.mock.calls;
+    expect([node.props.accessibilityLabel, eventType]).toEqual(['Undo', 'focus']);
   });
 
   test('does not time out while it has the keyboard focus', async () => {
