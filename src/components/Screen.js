@@ -22,9 +22,18 @@ export function ScreenScrollView({ contentContainerStyle, ...props }) {
 /**
  * The frame of every screen: insets, header, keyboard avoidance and scrolling. `isTab` gives the
  * large title and no back button; without `title` there is no header. With `isScrolling` false the
- * children fill the screen and set their own margins.
+ * children fill the screen and set their own margins. Only a screen with `hasTextField` shrinks for
+ * the keyboard: the others stay mounted behind it, and would lay out again each time that it opens.
  */
-export function Screen({ title, actions, isTab = false, isScrolling = true, scrollRef, children }) {
+export function Screen({
+  title,
+  actions,
+  isTab = false,
+  isScrolling = true,
+  hasTextField = false,
+  scrollRef,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const Header = isTab ? TabHeader : StackHeader;
@@ -37,7 +46,7 @@ export function Screen({ title, actions, isTab = false, isScrolling = true, scro
 
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView enabled={hasTextField} behavior="padding" style={styles.screen}>
       <View role="main" style={[styles.fill, insetStyle]}>
         {title && <Header title={title} actions={actions} />}
         {isScrolling ? (

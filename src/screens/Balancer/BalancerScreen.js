@@ -71,7 +71,7 @@ export function BalancerScreen() {
   );
 
   return (
-    <Screen title={t('tools.balancer.title')} scrollRef={scrollRef}>
+    <Screen hasTextField title={t('tools.balancer.title')} scrollRef={scrollRef}>
       <Columns start={start} end={end} />
     </Screen>
   );

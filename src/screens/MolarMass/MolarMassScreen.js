@@ -90,7 +90,7 @@ export function MolarMassScreen() {
   );
 
   return (
-    <Screen title={t('tools.molarMass.title')} scrollRef={scrollRef}>
+    <Screen hasTextField title={t('tools.molarMass.title')} scrollRef={scrollRef}>
       <Columns start={start} end={end} />
     </Screen>
   );

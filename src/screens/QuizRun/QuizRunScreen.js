@@ -23,7 +23,11 @@ export function QuizRunScreen({ route }) {
   }
 
   return (
-    <Screen isScrolling={false} title={t(isReview ? 'quiz.review.title' : 'tools.quizSetup.title')}>
+    <Screen
+      hasTextField
+      isScrolling={false}
+      title={t(isReview ? 'quiz.review.title' : 'tools.quizSetup.title')}
+    >
       <PressGuardContext value={pressGuard}>{renderContent()}</PressGuardContext>
       {/* A review saves each correct answer at once, so leaving it loses nothing. */}
       <AbandonGuard isEnabled={!isReview && !isFinished} />

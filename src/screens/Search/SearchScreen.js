@@ -59,7 +59,7 @@ export function SearchScreen() {
   const isSingleLine = isShort && isLandscape;
 
   return (
-    <Screen isTab isScrolling={false} title={isCompact ? null : t('tabs.search')}>
+    <Screen hasTextField isTab isScrolling={false} title={isCompact ? null : t('tabs.search')}>
       <View style={[styles.form, isCompact && styles.compactForm, isSingleLine && styles.line]}>
         <SearchField
           value={query}
