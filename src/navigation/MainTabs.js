@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 
 import { TAB_ROUTES } from '../../constants/routes';
 import { useWindowClass } from '../hooks/useWindowClass';
@@ -12,7 +12,7 @@ import { TabBar } from './TabBar';
 import { TabScreenLayout } from './TabScreenLayout';
 
 // The default on phones. A browser would otherwise keep hidden tabs within reach of the Tab key.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Tabs = createBottomTabNavigator();
 

@@ -22,13 +22,14 @@ export function ElementSummary({ element, caption, value }) {
     <View style={styles.row}>
       {/* A screen reader reads this as text; pressing it only widens the button's target. */}
       <Pressable
+        accessible={false}
         tabIndex={-1}
         onPress={handlePress}
         style={({ pressed }) => [styles.content, pressed && styles.pressed]}
       >
         <View style={styles.identity}>
           <ElementTile element={element} />
-          <View style={styles.names}>
+          <View accessible style={styles.names}>
             <Text preset="headline">{name}</Text>
             {caption !== undefined && (
               <Text preset="caption" color="textSecondary">
