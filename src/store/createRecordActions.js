@@ -7,6 +7,11 @@ const USER_RECORD_NAMES = ['favourites', 'history', 'attempts', 'missedElements'
 const getTimestamp = () => new Date().toISOString();
 const withoutElement = (records, z) => records.filter((record) => record.z !== z);
 
+function sortNewestFirst(records, timestampField) {
+  const getTime = (record) => Date.parse(record[timestampField]);
+  return records.sort((first, second) => getTime(second) - getTime(first));
+}
+
 /**
  * Returns the actions that change stored records. Each resolves to whether the change was saved.
  * Lists are kept newest first. A change function may be applied again to data that is read late,
@@ -15,9 +20,7 @@ const withoutElement = (records, z) => records.filter((record) => record.z !== z
 export function createRecordActions({ update, reset }, getState) {
   function putFavourite(favourite) {
     return update('favourites', (favourites) =>
-      [favourite, ...withoutElement(favourites, favourite.z)].sort(
-        (first, second) => Date.parse(second.addedAt) - Date.parse(first.addedAt),
-      ),
+      sortNewestFirst([favourite, ...withoutElement(favourites, favourite.z)], 'addedAt'),
     );
   }
 
@@ -40,6 +43,11 @@ export function createRecordActions({ update, reset }, getState) {
         return [entry, ...otherEntries].slice(0, MAX_HISTORY_ENTRIES);
       });
     },
+    restoreHistoryEntry: (entry) =>
+      update('history', (history) => {
+        if (history.some(({ formula }) => formula === entry.formula)) return history;
+        return sortNewestFirst([entry, ...history], 'createdAt').slice(0, MAX_HISTORY_ENTRIES);
+      }),
     removeHistoryEntry: (id) => removeHistoryEntries([id]),
     // By id, so that entries which could not be read, and which the user never saw, survive.
     clearHistory: () => removeHistoryEntries(getState().history.map(({ id }) => id)),

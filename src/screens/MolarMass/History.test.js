@@ -55,9 +55,9 @@ test.each([
   expect(readFormulas()).toEqual(['H2O']);
 });
 
-test('Undo restores a deleted entry', async () => {
+test('Undo restores a deleted entry to its position', async () => {
   const readFormulas = await openWithHistory(['NaCl', 'H2O']);
-  await pressButton('Delete NaCl');
+  await pressButton('Delete H₂O');
   await pressButton('Undo');
   expect(readFormulas()).toEqual(['NaCl', 'H2O']);
 });

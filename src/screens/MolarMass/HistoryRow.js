@@ -19,16 +19,15 @@ import { useActions } from '../../store/useAppStore';
 export const HistoryRow = memo(function HistoryRow({ entry, onOpen }) {
   const { t, language } = useTranslation();
   const theme = useTheme();
-  const { addHistoryEntry, removeHistoryEntry, showToast } = useActions();
+  const { restoreHistoryEntry, removeHistoryEntry, showToast } = useActions();
   const formula = typesetFormula(entry.formula);
 
   function deleteEntry() {
-    // The toast comes first, so that "Couldn't save" replaces it if the write fails.
     showToast({
       messageKey: 'molarMass.deleted',
       params: { formula },
       actionKey: 'common.undo',
-      onAction: () => addHistoryEntry(entry),
+      onAction: () => restoreHistoryEntry(entry),
     });
     removeHistoryEntry(entry.id);
   }
