@@ -18,15 +18,17 @@ export function getRowOffset(gridRow) {
 
 /**
  * Fits the table and its rulers to `width`, with cells as tall as `maxHeight` allows.
- * `fittedHeight` is the height that it then takes, with the group ruler.
+ * `fittedHeight` is the height that it then takes, with the group ruler. `maxCellAspect`, a cell's
+ * height over its width, overrides the default limit.
  */
-export function createGridLayout(width, maxHeight) {
+export function createGridLayout(width, maxHeight, maxCellAspect) {
   const isWide = width >= MIN_WIDE_CELL_WIDTH * (GROUP_COUNT + 1);
   const rulerThickness = isWide ? 18 : 15;
   const contentWidth = width - rulerThickness - RIGHT_MARGIN;
   const columnWidth = contentWidth / GROUP_COUNT;
+  const defaultAspect = isWide ? MAX_WIDE_CELL_ASPECT : MAX_NARROW_CELL_ASPECT;
   const rowHeight = Math.min(
-    columnWidth * (isWide ? MAX_WIDE_CELL_ASPECT : MAX_NARROW_CELL_ASPECT),
+    columnWidth * (maxCellAspect ?? defaultAspect),
     (maxHeight - rulerThickness) / TOTAL_ROW_SPAN,
   );
   const contentHeight = rowHeight * TOTAL_ROW_SPAN;

@@ -9,9 +9,9 @@ import { useOpenElement } from '../../hooks/useOpenElement';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useWindowClass } from '../../hooks/useWindowClass';
 import { useAppStore } from '../../store/useAppStore';
-import { LandscapeTable } from './LandscapeTable';
-import { PortraitTable } from './PortraitTable';
+import { NarrowTable } from './NarrowTable';
 import { ViewToggle } from './ViewToggle';
+import { WideTable } from './WideTable';
 
 /** Returns the view in use: the default one, until the toggle or that setting changes. */
 function useTableView() {
@@ -23,7 +23,7 @@ function useTableView() {
 
 export function TableScreen() {
   const { t } = useTranslation();
-  const { isLandscape, isShort } = useWindowClass();
+  const { isLandscape, isShort, isWide } = useWindowClass();
   const openElement = useOpenElement();
   const [size, handleLayout, layoutRef] = useLayoutSize();
   const [view, setView] = useTableView();
@@ -40,8 +40,8 @@ export function TableScreen() {
   };
 
   function renderGrid() {
-    if (!isLandscape) return <PortraitTable {...tableProps} />;
-    return <LandscapeTable {...tableProps} viewToggle={hasHeader ? null : toggle} />;
+    if (!isLandscape && !isWide) return <NarrowTable {...tableProps} />;
+    return <WideTable {...tableProps} viewToggle={hasHeader ? null : toggle} />;
   }
 
   return (

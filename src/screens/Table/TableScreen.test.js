@@ -62,6 +62,7 @@ describe('the grid', () => {
 describe.each([
   ['portrait', { width: 390, height: 844 }],
   ['landscape', { width: 844, height: 390 }],
+  ['portrait on a tablet', { width: 768, height: 1024 }],
 ])('the legend in %s', (_orientation, windowSize) => {
   test('turns the cells of other categories neutral', async () => {
     await renderApp({ windowSize });

@@ -21,7 +21,7 @@ const MIN_WRAPPED_LEGEND_HEIGHT = 120;
  * The table above its legend. Zoomed in, the table takes the legend's space, the legend shrinks to
  * one line and the zoom buttons float.
  */
-export function PortraitTable({ size, highlightedCategory, onToggleCategory }) {
+export function NarrowTable({ size, highlightedCategory, onToggleCategory }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const grid = usePeriodicGrid({
