@@ -82,6 +82,12 @@ describe.each([
   });
 });
 
+test('a tablet in portrait has the legend inside the grid', async () => {
+  await renderApp({ windowSize: { width: 768, height: 1024 } });
+  const grid = within(screen.getByTestId('periodic-grid'));
+  expect(grid.getByRole('checkbox', { name: 'Noble gas' })).toBeOnTheScreen();
+});
+
 describe('zoom', () => {
   test('shows names and five digits once they fit', async () => {
     await renderApp();
