@@ -1,3 +1,4 @@
+import { interpolateColor } from '../../../../utils/color/interpolateColor';
 import { getElements } from '../../../../utils/dataset/elements';
 import { isDiscoveredBy } from '../../../../utils/element/isDiscoveredBy';
 import { Card } from '../../../components/Card';
@@ -10,10 +11,14 @@ import { ColumnsTabLayout } from '../TabLayouts';
 import { DiscoveryCard } from './DiscoveryCard';
 import { OtherNamesSection } from './OtherNamesSection';
 
+// Blends the known elements towards the card, so that the marked one stands out among them.
+const SURFACE_BLEND_FRACTION = 0.35;
+
 function KnownElementsCard({ element }) {
   const theme = useTheme();
   const { t } = useTranslation();
-  const knownFill = theme.category[element.category].strong;
+  const { strong } = theme.category[element.category];
+  const knownFill = interpolateColor([strong, theme.surface], SURFACE_BLEND_FRACTION);
   const year = element.discoveryYear;
   const knownCount = getElements().filter((other) => isDiscoveredBy(other, year)).length;
   const getFill = (other) => (isDiscoveredBy(other, year) ? knownFill : theme.surfaceMuted);
