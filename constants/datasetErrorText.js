@@ -9,7 +9,7 @@ export const DATASET_ERROR_TEXT = {
     message: '為避免顯示錯誤的數值，App 無法啟動。請更新或重新安裝 Lantha 以修復。',
   },
   ja: {
-    title: 'Lantha のデータが破損しています',
+    title: 'データが破損しています',
     message:
       '誤った値を表示しないよう、起動を中止しました。Lantha を更新または再インストールしてください。',
   },
