@@ -46,3 +46,9 @@ test('a drag changes the value before it ends', async ({ app, page }) => {
   await page.mouse.move(x + width + 20, y + 40, { steps: 20 });
   await expect(slider).toHaveAttribute('aria-valuenow', '2010');
 });
+
+test('the zoom buttons are in view on a landscape phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.openTool('statesOfMatter');
+  await expect(app.getControl('button', 'Zoom in')).toBeInViewport({ ratio: 1 });
+});

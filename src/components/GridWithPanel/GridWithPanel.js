@@ -11,8 +11,9 @@ import { useHasSidePanel } from './useHasSidePanel';
  * A whole screen made of a recoloured table and a scrolling panel. The table does not scroll with
  * the panel, because its pan gesture takes every drag.
  *
- * `gridProps` go to PeriodicGrid. The panel holds the zoom buttons with the text `heading`, the
- * nodes `controls` and `details`, and the text `note`. In portrait, `toolbar` is above the table.
+ * `gridProps` go to PeriodicGrid. The panel holds the zoom buttons, the nodes `controls` and
+ * `details`, and the text `note`. A panel under the table starts with the text `heading`, and a side
+ * panel with `title`. In portrait, `toolbar` is above the table.
  */
 export function GridWithPanel({ title, ...layoutProps }) {
   const [size, handleLayout, layoutRef] = useLayoutSize();

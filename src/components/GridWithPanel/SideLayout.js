@@ -5,7 +5,8 @@ import { PeriodicGrid } from '../PeriodicGrid/PeriodicGrid';
 import { usePeriodicGrid } from '../PeriodicGrid/usePeriodicGrid';
 import { BackButton } from '../ScreenHeader';
 import { Text } from '../Text';
-import { PanelHeading, PanelNote, PanelScrollView } from './PanelParts';
+import { ZoomButtons } from '../ZoomableView/ZoomButtons';
+import { PanelNote, PanelScrollView } from './PanelParts';
 
 const PANEL_WIDTH = 268;
 // The panel widens with large text, up to this factor.
@@ -13,9 +14,9 @@ const MAX_PANEL_SCALE = 1.4;
 
 /**
  * For a phone on its side. There the height limits the size of a cell's text, so the table takes
- * the whole height and the header moves into the panel.
+ * the whole height and the header moves into the panel, where the zoom buttons stay in view.
  */
-export function SideLayout({ size, title, gridProps, toolbar, heading, controls, details, note }) {
+export function SideLayout({ size, title, gridProps, toolbar, controls, details, note }) {
   const { fontScale } = useWindowDimensions();
   const panelWidth = PANEL_WIDTH * Math.min(MAX_PANEL_SCALE, Math.max(1, fontScale));
   const height = size.height - 2 * SPACING.xs;
@@ -29,21 +30,21 @@ export function SideLayout({ size, title, gridProps, toolbar, heading, controls,
       <View style={{ width: panelWidth }}>
         <View style={styles.header}>
           <BackButton />
+          <ZoomButtons zoom={grid.zoom} />
+        </View>
+        <PanelScrollView>
           <Text
             role="heading"
             aria-level={1}
-            preset="headline"
+            preset="bodyStrong"
             maxFontSizeMultiplier={MAX_PANEL_SCALE}
             style={styles.title}
           >
             {title}
           </Text>
-        </View>
-        <PanelScrollView>
           {toolbar}
           {controls}
           {details}
-          <PanelHeading heading={heading} zoom={grid.zoom} />
           <PanelNote note={note} />
         </PanelScrollView>
       </View>
@@ -54,6 +55,13 @@ export function SideLayout({ size, title, gridProps, toolbar, heading, controls,
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', paddingTop: SPACING.xs },
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
+  title: { paddingHorizontal: SPACING.xs },
 });
