@@ -15,3 +15,12 @@ test('the result is in view at either end of the metal list', async ({ page }) =
   await page.getByRole('checkbox', { name: 'Gold' }).click();
   await expect(page.getByText('Li displaces Au')).toBeInViewport({ ratio: 1 });
 });
+
+test('the result does not cover the row just pressed', async ({ page }) => {
+  await page.getByRole('checkbox', { name: 'Lithium' }).click();
+  const row = page.getByRole('checkbox', { name: 'Copper' });
+  await row.evaluate((node) => node.scrollIntoView({ block: 'end' }));
+  await row.click();
+  await expect(page.getByText('Li displaces Cu')).toBeVisible();
+  await expect(row).toBeInViewport({ ratio: 0.95 });
+});

@@ -1,36 +1,20 @@
-import { ScrollView, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../../constants/spacing';
 import { ScreenScrollView } from '../../components/Screen';
-import { createThemedStyles } from '../../hooks/useTheme';
 import { useWindowClass } from '../../hooks/useWindowClass';
-
-function DockedPanel({ children }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.dockedPanel}>
-      <ScrollView tabIndex={0} alwaysBounceVertical={false}>
-        {children}
-      </ScrollView>
-    </View>
-  );
-}
+import { ListWithDockedResult } from './ListWithDockedResult';
 
 /** Arranges the screen's parts so that `result` stays in view while a list scrolls. */
-export function ReactivityLayout({ metalList, halogenList, rankNote, result }) {
-  const styles = useStyles();
+export function ReactivityLayout({ metalList, halogenList, rankNote, result, pressedRowRef }) {
   const { isLandscape, isShort } = useWindowClass();
 
   if (!isLandscape) {
     return (
-      <>
-        <ScreenScrollView>
-          {rankNote}
-          {metalList}
-          {halogenList}
-        </ScreenScrollView>
-        <DockedPanel>{result}</DockedPanel>
-      </>
+      <ListWithDockedResult result={result} pressedRowRef={pressedRowRef}>
+        {rankNote}
+        {metalList}
+        {halogenList}
+      </ListWithDockedResult>
     );
   }
 
@@ -43,25 +27,24 @@ export function ReactivityLayout({ metalList, halogenList, rankNote, result }) {
         </ScreenScrollView>
       </View>
       <View style={styles.column}>
-        <ScreenScrollView>
-          {isShort ? result : halogenList}
-          {rankNote}
-        </ScreenScrollView>
-        {!isShort && <DockedPanel>{result}</DockedPanel>}
+        {isShort ? (
+          <ScreenScrollView>
+            {result}
+            {rankNote}
+          </ScreenScrollView>
+        ) : (
+          <ListWithDockedResult result={result}>
+            {halogenList}
+            {rankNote}
+          </ListWithDockedResult>
+        )}
       </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles((theme) => ({
+const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
   startContent: { paddingRight: 0 },
-  dockedPanel: {
-    maxHeight: '45%',
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderTopWidth: 1,
-    borderTopColor: theme.separator,
-  },
-}));
+});

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../constants/spacing';
@@ -13,15 +13,17 @@ import { SeriesList } from './SeriesList';
 export function ReactivityScreen() {
   const { t } = useTranslation();
   const [selectedEntries, setSelectedEntries] = useState([]);
-  const handleToggle = useCallback(
-    (entry) => setSelectedEntries((entries) => toggleEntry(entries, entry)),
-    [],
-  );
+  const pressedRowRef = useRef(null);
+  const handleToggle = useCallback((entry, rowNode) => {
+    pressedRowRef.current = rowNode;
+    setSelectedEntries((entries) => toggleEntry(entries, entry));
+  }, []);
   const listProps = { selectedEntries, onToggle: handleToggle };
 
   return (
     <Screen title={t('tools.reactivity.title')} isScrolling={false}>
       <ReactivityLayout
+        pressedRowRef={pressedRowRef}
         metalList={<SeriesList series="metal" {...listProps} />}
         halogenList={<SeriesList series="halogen" {...listProps} />}
         rankNote={

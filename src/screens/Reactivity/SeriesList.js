@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { useTranslation } from '../../hooks/useTranslation';
 import { SeriesRow } from './SeriesRow';
 
-/** The 'metal' or 'halogen' `series`, most reactive first. A row calls `onToggle(entry)`. */
+/** The 'metal' or 'halogen' `series`, most reactive first. Calls `onToggle(entry, rowNode)`. */
 export function SeriesList({ series, selectedEntries, onToggle }) {
   const { t } = useTranslation();
   const orderLabel = (

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { SPACING } from '../../../constants/spacing';
@@ -21,6 +21,7 @@ export const SeriesRow = memo(function SeriesRow({ entry, isSelected, onToggle }
   const theme = useTheme();
   const { t, language } = useTranslation();
   const { isTablet } = useWindowClass();
+  const rowRef = useRef(null);
   const element = getElement(entry.z);
   const halfReaction = typesetHalfReaction(entry);
   const potential = formatReductionPotential(entry, language);
@@ -33,10 +34,11 @@ export const SeriesRow = memo(function SeriesRow({ entry, isSelected, onToggle }
 
   return (
     <Touchable
+      ref={rowRef}
       role="checkbox"
       label={label}
       aria-checked={isSelected}
-      onPress={() => onToggle(entry)}
+      onPress={() => onToggle(entry, rowRef.current)}
       style={[
         styles.row,
         entry.isReference && styles.referenceRow,
