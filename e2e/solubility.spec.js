@@ -15,3 +15,10 @@ test("the selected salt's Ksp comes into view on a small phone", async ({ app, p
   await page.getByRole('radio', { name: 'Silver chloride' }).click();
   await expect(page.getByText('1.77 × 10⁻¹⁰')).toBeInViewport({ ratio: 1 });
 });
+
+test('a row is at least 44 points tall on a 390 × 844 phone', async ({ app, page }) => {
+  await app.openTool('solubility');
+  const firstCell = await page.getByRole('radio', { name: 'Sodium nitrate' }).boundingBox();
+  const secondCell = await page.getByRole('radio', { name: 'Sodium acetate' }).boundingBox();
+  expect(secondCell.y - firstCell.y).toBeGreaterThanOrEqual(44);
+});

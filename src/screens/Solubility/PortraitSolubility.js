@@ -3,64 +3,58 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../../constants/spacing';
 import { ScreenScrollView } from '../../components/Screen';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useScrollReveal } from '../../hooks/useScrollReveal';
 import { ClassLegend } from './ClassLegend';
 import { ClassLimits } from './ClassLimits';
 import { SaltCard } from './SaltCard';
 import { SolubilityGrid } from './SolubilityGrid';
 
 const GRID_HEIGHT_FRACTION = 0.54;
-const MIN_GRID_HEIGHT = 400;
-// The top of the card, with the formula, the class, Ksp and the equation.
-const CARD_SUMMARY_HEIGHT = 205;
+// The column headers and 11 rows of 44 points.
+const FULL_GRID_HEIGHT = 504;
+// A window under MIN_TALL_WINDOW_HEIGHT cannot show the full grid together with the card's summary.
+const COMPACT_GRID_HEIGHT = 400;
+const MIN_TALL_WINDOW_HEIGHT = 760;
+// The top of the card, with the formula, the class and Ksp.
+const CARD_SUMMARY_HEIGHT = 140;
+
+function getGridHeight(windowHeight) {
+  if (windowHeight < MIN_TALL_WINDOW_HEIGHT) return COMPACT_GRID_HEIGHT;
+  return Math.max(FULL_GRID_HEIGHT, windowHeight * GRID_HEIGHT_FRACTION);
+}
 
 /** The grid above the card. A selection scrolls just far enough to show the top of the card. */
 export function PortraitSolubility({ selectedCell, onSelect }) {
   const { height, fontScale } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
-  const scrollRef = useRef(null);
-  const scrollMetrics = useRef({ offset: 0, viewportHeight: 0, cardTop: 0 });
+  const { scrollProps, revealOffset } = useScrollReveal();
+  const cardTop = useRef(0);
 
   const handleSelect = useCallback(
     (cell) => {
       onSelect(cell);
-      const { offset, viewportHeight, cardTop } = scrollMetrics.current;
-      const minOffset = cardTop + CARD_SUMMARY_HEIGHT * fontScale - viewportHeight;
-      if (offset < minOffset)
-        scrollRef.current.scrollTo({ y: minOffset, animated: !isMotionReduced });
+      revealOffset(cardTop.current + CARD_SUMMARY_HEIGHT * fontScale);
     },
-    [onSelect, fontScale, isMotionReduced],
+    [onSelect, revealOffset, fontScale],
   );
 
-  function updateScrollMetrics(changes) {
-    Object.assign(scrollMetrics.current, changes);
+  function handleCardLayout({ nativeEvent }) {
+    cardTop.current = nativeEvent.layout.y;
   }
 
   return (
-    <ScreenScrollView
-      ref={scrollRef}
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => updateScrollMetrics({ offset: nativeEvent.contentOffset.y })}
-      onLayout={({ nativeEvent }) =>
-        updateScrollMetrics({ viewportHeight: nativeEvent.layout.height })
-      }
-      contentContainerStyle={styles.content}
-    >
+    <ScreenScrollView {...scrollProps} contentContainerStyle={styles.content}>
       <SolubilityGrid
         selectedCell={selectedCell}
         onSelect={handleSelect}
-        style={{ height: Math.max(MIN_GRID_HEIGHT, height * GRID_HEIGHT_FRACTION) }}
+        style={{ height: getGridHeight(height) }}
       />
       <ClassLegend />
-      <SaltCard
-        cell={selectedCell}
-        onLayout={({ nativeEvent }) => updateScrollMetrics({ cardTop: nativeEvent.layout.y })}
-      />
+      <SaltCard cell={selectedCell} onLayout={handleCardLayout} />
       <ClassLimits />
     </ScreenScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingTop: SPACING.xs },
+  content: { gap: SPACING.sm, paddingTop: 0 },
 });
