@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, SPACING } from '../../../constants/spacing';
+import { MAX_FONT_SCALE } from '../../../constants/typography';
 import { convertWavelengthToColor } from '../../../utils/spectrum/convertWavelengthToColor';
 import {
   describeLine,
@@ -15,11 +16,16 @@ import { Touchable } from '../../components/Touchable';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 
+// Minimum widths align the bars of all rows. At large text, every row wraps its intensity alike.
+const MIN_WAVELENGTH_WIDTH = 112;
+const MIN_PERCENTAGE_WIDTH = 56;
+
 /** A line's wavelength and intensity. A press calls `onSelect(z, line)`. */
 export const LineRow = memo(function LineRow({ z, line, isSelected, onSelect }) {
   const styles = useStyles();
   const theme = useTheme();
   const { t, language } = useTranslation();
+  const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const color =
     line.band === 'visible' ? convertWavelengthToColor(line.wavelengthNm) : theme.outline;
   return (
@@ -35,7 +41,7 @@ export const LineRow = memo(function LineRow({ z, line, isSelected, onSelect }) 
         size={16}
         color={isSelected ? theme.accent : color}
       />
-      <View style={styles.wavelength}>
+      <View style={{ minWidth: MIN_WAVELENGTH_WIDTH * textScale }}>
         <Text isTabular preset={isSelected ? 'bodyStrong' : 'body'}>
           {formatWavelength(line, language)}
         </Text>
@@ -47,7 +53,11 @@ export const LineRow = memo(function LineRow({ z, line, isSelected, onSelect }) 
       </View>
       <View style={styles.intensity}>
         <Bar fraction={line.relIntensity} color={color} height={6} style={styles.bar} />
-        <Text isTabular preset="label" style={styles.percentage}>
+        <Text
+          isTabular
+          preset="label"
+          style={[styles.percentage, { minWidth: MIN_PERCENTAGE_WIDTH * textScale }]}
+        >
           {formatIntensity(line, t, language)}
         </Text>
       </View>
@@ -67,9 +77,7 @@ const useStyles = createThemedStyles((theme) => ({
     paddingVertical: SPACING.sm,
   },
   selectedRow: { backgroundColor: theme.accentMuted },
-  // The minimum widths align the bars of all rows; at large text the intensity wraps under the wavelength.
-  wavelength: { minWidth: 112 },
   intensity: { flexGrow: 1, flexBasis: 104, flexDirection: 'row', alignItems: 'center' },
   bar: { flex: 1 },
-  percentage: { minWidth: 56, paddingLeft: SPACING.xs, textAlign: 'right' },
+  percentage: { paddingLeft: SPACING.xs, textAlign: 'right' },
 }));

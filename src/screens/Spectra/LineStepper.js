@@ -27,11 +27,10 @@ export function LineStepper({ selection: { z, line }, onSelectLine }) {
   const index = lines.indexOf(line);
   useAnnouncement(describeLine(line, t, language));
 
-  const details = [
+  const origin = [
     getElement(z).names[language],
     line.isIonized && t('spectrum.ionized'),
     line.band !== 'visible' && t(`spectra.band.${line.band}`),
-    t('spectra.intensity', { intensity: formatIntensity(line, t, language) }),
   ].filter(Boolean);
 
   function renderStepButton(icon, label, targetLine) {
@@ -59,9 +58,14 @@ export function LineStepper({ selection: { z, line }, onSelectLine }) {
         >
           {formatWavelength(line, language)}
         </Text>
-        <Text preset="caption" color="textSecondary" style={styles.text}>
-          {details.join(' · ')}
-        </Text>
+        <View style={styles.details}>
+          <Text preset={isTablet ? 'bodyStrong' : 'captionStrong'} style={styles.text}>
+            {origin.join(' · ')}
+          </Text>
+          <Text preset={isTablet ? 'body' : 'caption'} color="textSecondary" style={styles.text}>
+            {t('spectra.intensity', { intensity: formatIntensity(line, t, language) })}
+          </Text>
+        </View>
       </View>
       {renderStepButton('chevron-forward', t('spectra.nextLine'), lines[index + 1])}
     </View>
@@ -71,5 +75,11 @@ export function LineStepper({ selection: { z, line }, onSelectLine }) {
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   readout: { flex: 1 },
-  text: { textAlign: 'center' },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+  },
+  text: { flexShrink: 1, textAlign: 'center' },
 });

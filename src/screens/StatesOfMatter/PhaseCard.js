@@ -36,7 +36,6 @@ export function PhaseCard({ element, temperatureK }) {
     <Card>
       <ElementSummary
         element={element}
-
         value={t(`property.state.${getStateAtTemperature(element, temperatureK)}`)}
       />
       <PhaseBar element={element} temperatureK={temperatureK} />

@@ -17,7 +17,7 @@ export function DiscoveryCurve({ year }) {
       viewBox={`0 0 ${LAST_YEAR - FIRST_YEAR} ${ELEMENT_COUNT}`}
       preserveAspectRatio="none"
     >
-      <Path d={createKnownCountPath(LAST_YEAR)} fill={theme.surfaceMuted} />
+      <Path d={createKnownCountPath(LAST_YEAR)} fill={theme.outline} fillOpacity={0.25} />
       <Path d={createKnownCountPath(year)} fill={theme.accent} fillOpacity={0.35} />
     </Svg>
   );
