@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../../constants/spacing';
 import { ScreenScrollView } from '../../components/Screen';
 import { useScrollReveal } from '../../hooks/useScrollReveal';
+import { useTextScale } from '../../hooks/useTextScale';
 import { ClassLegend } from './ClassLegend';
 import { ClassLimits } from './ClassLimits';
 import { SaltCard } from './SaltCard';
@@ -25,16 +26,17 @@ function getGridHeight(windowHeight) {
 
 /** The grid above the card. A selection scrolls just far enough to show the top of the card. */
 export function PortraitSolubility({ selectedCell, onSelect }) {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const textScale = useTextScale();
   const { scrollProps, revealOffset } = useScrollReveal();
   const cardTop = useRef(0);
 
   const handleSelect = useCallback(
     (cell) => {
       onSelect(cell);
-      revealOffset(cardTop.current + CARD_SUMMARY_HEIGHT * fontScale);
+      revealOffset(cardTop.current + CARD_SUMMARY_HEIGHT * textScale);
     },
-    [onSelect, revealOffset, fontScale],
+    [onSelect, revealOffset, textScale],
   );
 
   function handleCardLayout({ nativeEvent }) {

@@ -1,8 +1,7 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { MIN_TARGET_SIZE, SPACING } from '../../../constants/spacing';
-import { MAX_FONT_SCALE } from '../../../constants/typography';
 import { convertWavelengthToColor } from '../../../utils/spectrum/convertWavelengthToColor';
 import {
   describeLine,
@@ -13,6 +12,7 @@ import { Bar } from '../../components/Bar';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useTextScale } from '../../hooks/useTextScale';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { useTranslation } from '../../hooks/useTranslation';
 
@@ -25,7 +25,7 @@ export const LineRow = memo(function LineRow({ z, line, isSelected, onSelect }) 
   const styles = useStyles();
   const theme = useTheme();
   const { t, language } = useTranslation();
-  const textScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const textScale = useTextScale();
   const color =
     line.band === 'visible' ? convertWavelengthToColor(line.wavelengthNm) : theme.outline;
   return (
