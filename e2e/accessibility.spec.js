@@ -27,20 +27,24 @@ function isElementLabelFinding({ ruleId, label }) {
   return ruleId === 'label-content-name-mismatch' && ELEMENT_LABELS.has(label);
 }
 
+/** Runs in the page. Labels come from the DOM, because axe truncates attributes in `html`. */
+function listFindings(violations) {
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ target, html }) => ({
+      ruleId: id,
+      label: document.querySelector(target[0])?.getAttribute('aria-label') ?? html,
+    })),
+  );
+}
+
 async function findViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .withTags(WCAG_21_AA_TAGS)
     .setLegacyMode()
     .analyze();
-  return violations
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html }) => ({
-        ruleId: id,
-        label: html.match(/aria-label="(.*?)"/)?.[1] ?? html,
-      })),
-    )
-    .filter((finding) => !isElementLabelFinding(finding));
+  const findings = await page.evaluate(listFindings, violations);
+  return findings.filter((finding) => !isElementLabelFinding(finding));
 }
 
 test.use(getContextOptions(variant));
