@@ -17,7 +17,7 @@ const FULL_GRID_HEIGHT = 504;
 const COMPACT_GRID_HEIGHT = 400;
 const MIN_TALL_WINDOW_HEIGHT = 760;
 // The top of the card, with the formula, the class and Ksp.
-const CARD_SUMMARY_HEIGHT = 140;
+const CARD_SUMMARY_HEIGHT = 160;
 
 function getGridHeight(windowHeight) {
   if (windowHeight < MIN_TALL_WINDOW_HEIGHT) return COMPACT_GRID_HEIGHT;
