@@ -101,26 +101,28 @@ export const Spectrum = memo(function Spectrum({
   const glowingLines = hasGlow && !isAbsorption ? getStrongestLines(lines, GLOWING_LINE_COUNT) : [];
   return (
     <View accessible role="img" aria-label={label} style={[styles.band, style]}>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        {isAbsorption && <Rainbow />}
-        {glowingLines.map((line) => (
-          <Glow key={line.wavelengthNm} line={line} />
-        ))}
-        {lines.map(({ wavelengthNm, relIntensity }) => {
-          const x = `${getBandFraction(wavelengthNm) * 100}%`;
-          return (
-            <Line
-              key={wavelengthNm}
-              x1={x}
-              x2={x}
-              y2="100%"
-              stroke={isAbsorption ? BLACK : convertWavelengthToColor(wavelengthNm)}
-              strokeOpacity={relIntensity}
-              strokeWidth={lineWidth}
-            />
-          );
-        })}
-      </Svg>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%">
+          {isAbsorption && <Rainbow />}
+          {glowingLines.map((line) => (
+            <Glow key={line.wavelengthNm} line={line} />
+          ))}
+          {lines.map(({ wavelengthNm, relIntensity }) => {
+            const x = `${getBandFraction(wavelengthNm) * 100}%`;
+            return (
+              <Line
+                key={wavelengthNm}
+                x1={x}
+                x2={x}
+                y2="100%"
+                stroke={isAbsorption ? BLACK : convertWavelengthToColor(wavelengthNm)}
+                strokeOpacity={relIntensity}
+                strokeWidth={lineWidth}
+              />
+            );
+          })}
+        </Svg>
+      </View>
       {emptyMessage && (
         <Text preset="caption" style={styles.emptyMessage}>
           {emptyMessage}
