@@ -1,5 +1,5 @@
 import { ELEMENT_COUNT } from '../../constants/periodicTable';
-import { SPECTRAL_BANDS } from '../../constants/spectrum';
+import { INTENSITY_SCALE, PICOMETERS_PER_NM, SPECTRAL_BANDS } from '../../constants/spectrum';
 import { getSpectralBand } from '../../utils/spectrum/getSpectralBand';
 import { createRowReader, createTableError } from './createRowReader';
 import { readTable } from './readTable';
@@ -38,13 +38,34 @@ function validateNormalization(z, { wavelengthsNm, relIntensities }) {
   }
 }
 
+function encodeSpectrum(z, { wavelengthsNm, relIntensities, ionizedIndexes }) {
+  function scaleToInteger(value, scale, field) {
+    const integer = Math.round(value * scale);
+    if (integer / scale !== value) {
+      throw createTableError(FILE_NAME, `z=${z}`, field, `${value} has too many decimals`);
+    }
+    return integer;
+  }
+  return {
+    wavelengthsPm: wavelengthsNm.map((value) =>
+      scaleToInteger(value, PICOMETERS_PER_NM, 'wavelengthNm'),
+    ),
+    intensities: relIntensities.map((value) =>
+      scaleToInteger(value, INTENSITY_SCALE, 'relIntensity'),
+    ),
+    ionizedIndexes,
+  };
+}
+
 /**
- * Returns `{[z]: {wavelengthsNm, relIntensities, ionizedIndexes}}`. Parallel number arrays keep
- * the dataset small, since the app parses and hashes it at every launch.
+ * Returns `{[z]: {wavelengthsPm, intensities, ionizedIndexes}}`. Parallel arrays of integers take
+ * half the bytecode of decimals, and are quicker to hash at launch.
  */
 export function buildSpectralLines(rows = readTable(FILE_NAME)) {
   const spectra = {};
   for (const row of rows) addLine(spectra, row);
   for (const [z, spectrum] of Object.entries(spectra)) validateNormalization(z, spectrum);
-  return spectra;
+  return Object.fromEntries(
+    Object.entries(spectra).map(([z, spectrum]) => [z, encodeSpectrum(z, spectrum)]),
+  );
 }

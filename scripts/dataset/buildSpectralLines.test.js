@@ -5,7 +5,7 @@ const ROW = { z: '11', wavelengthNm: '588.995', relIntensity: '1', isIonized: 'f
 test('groups rows by z into parallel arrays', () => {
   const ionizedRow = { ...ROW, wavelengthNm: '589.592', relIntensity: '0.5', isIonized: 'true' };
   expect(buildSpectralLines([ROW, ionizedRow])).toEqual({
-    11: { wavelengthsNm: [588.995, 589.592], relIntensities: [1, 0.5], ionizedIndexes: [1] },
+    11: { wavelengthsPm: [588995, 589592], intensities: [1000000, 500000], ionizedIndexes: [1] },
   });
 });
 

@@ -1,4 +1,5 @@
 import dataset from '../../assets/dataset.json';
+import { INTENSITY_SCALE, PICOMETERS_PER_NM } from '../../constants/spectrum';
 import { getSpectralBand } from '../spectrum/getSpectralBand';
 
 const linesByZ = new Map();
@@ -7,10 +8,10 @@ const visibleLinesByZ = new Map();
 function decodeLines(z) {
   const spectrum = dataset.spectralLines[z];
   if (!spectrum) return [];
-  return spectrum.wavelengthsNm.map((wavelengthNm, index) => ({
-    wavelengthNm,
-    relIntensity: spectrum.relIntensities[index],
-    band: getSpectralBand(wavelengthNm),
+  return spectrum.wavelengthsPm.map((wavelengthPm, index) => ({
+    wavelengthNm: wavelengthPm / PICOMETERS_PER_NM,
+    relIntensity: spectrum.intensities[index] / INTENSITY_SCALE,
+    band: getSpectralBand(wavelengthPm / PICOMETERS_PER_NM),
     isIonized: spectrum.ionizedIndexes.includes(index),
   }));
 }
