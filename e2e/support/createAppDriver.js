@@ -41,7 +41,9 @@ export function createAppDriver(page, language = 'en') {
     /** Chooses an element in the open ElementPicker. */
     async pickElement(symbol) {
       await getControl('searchbox', t('common.searchElements')).fill(symbol);
-      await page.getByRole('dialog').locator(getElementButton(symbol)).click();
+      // The rows move when the debounced query applies, which puts the exact symbol first.
+      const firstRow = page.getByRole('dialog').getByRole('button', { name: /\d/ }).first();
+      await firstRow.and(getElementButton(symbol)).click();
     },
   };
 }
